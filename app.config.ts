@@ -1,0 +1,50 @@
+import type { ExpoConfig } from 'expo/config';
+
+const page = '#0D0E16';
+const cameraPermission = 'Pawlance uses the camera to photograph your dog and read its body language.';
+const microphonePermission = 'Pawlance uses the microphone to measure a bark. Recordings stay on this phone.';
+
+const config: ExpoConfig = {
+  name: 'Pawlance',
+  slug: 'pawlance',
+  scheme: 'pawlance',
+  version: '1.0.0',
+  orientation: 'portrait',
+  userInterfaceStyle: 'dark',
+  backgroundColor: page,
+  icon: './assets/images/icon.png',
+  ios: {
+    bundleIdentifier: 'app.pawlance',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'app.pawlance',
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/adaptive-icon.png',
+      backgroundColor: '#1A1D2E',
+    },
+  },
+  web: { output: 'single', favicon: './assets/images/favicon.png', themeColor: page },
+  plugins: [
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
+    ['expo-splash-screen', { image: './assets/images/splash.png', imageWidth: 200, backgroundColor: page }],
+    ['expo-camera', { cameraPermission, microphonePermission, barcodeScannerEnabled: false }],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission,
+        microphonePermission,
+        photosPermission:
+          'Pawlance opens only the photo you choose, to read it or to show it on your dog’s profile.',
+      },
+    ],
+    'expo-font',
+    'expo-localization',
+    'expo-sqlite',
+  ],
+};
+
+export default config;
