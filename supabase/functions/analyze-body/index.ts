@@ -1,0 +1,3 @@
+import { analyzeBody } from './handler.ts';
+
+Deno.serve(analyzeBody);
