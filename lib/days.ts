@@ -1,0 +1,6 @@
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** The local calendar day of a moment, as yyyy-MM-dd. `parseISO` turns it back into local midnight. */
+export const dayOf = (moment: Date | number) => lightFormat(moment, 'yyyy-MM-dd');
+
+export const clockTime = (moment: Date | number) => lightFormat(moment, 'HH:mm');

@@ -1,0 +1,14 @@
+import { differenceInMonths } from 'date-fns/differenceInMonths';
+import { differenceInWeeks } from 'date-fns/differenceInWeeks';
+import { parseISO } from 'date-fns/parseISO';
+import { t } from '@/i18n';
+
+/** As owners say it: weeks for a small puppy, then months, then years. */
+export function describeAge(birthDate: string, now = Date.now()): string {
+  const born = parseISO(birthDate);
+  const months = differenceInMonths(now, born);
+  if (months < 4) return t('dogs.weeks', { count: differenceInWeeks(now, born) });
+  return months < 24
+    ? t('dogs.months', { count: months })
+    : t('dogs.years', { count: Math.floor(months / 12) });
+}
