@@ -1,0 +1,1 @@
+export { DogEditorScreen as default } from '@/components/dogs/DogEditorScreen';

@@ -1,0 +1,1 @@
+export { FieldGuideScreen as default } from '@/components/guide/FieldGuideScreen';

@@ -1,0 +1,1 @@
+export { PhotoReadingScreen as default } from '@/components/scanner/PhotoReadingScreen';
