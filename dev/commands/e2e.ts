@@ -1,0 +1,4 @@
+import { main } from '../launcher/process';
+import { runJourneys } from '../launcher/test-stack';
+
+main(runJourneys);

@@ -1,0 +1,8 @@
+import { connect } from '../launcher/connect';
+import { serveApp } from '../launcher/expo';
+import { main } from '../launcher/process';
+
+main(async (args) => {
+  const { backend } = await connect();
+  await serveApp({ backend }, args);
+});

@@ -1,0 +1,46 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './test';
+
+export const LONG_NAME = 'Sir Bartholomew Wigglesworth of Pembroke';
+
+const SIZES = {
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+  phone: { width: 390, height: 844 },
+};
+/** A catalogue key, a placeholder or a missing value that reached the screen. */
+const RAW_TEXT = /\b[a-z]+\.[a-z]+[A-Z.]\w+|\{\{|\bundefined\b|\bNaN\b|\[object/;
+
+async function picture(page, name) {
+  for (const [size, viewport] of Object.entries(SIZES)) {
+    await page.setViewportSize(viewport);
+    await page.waitForTimeout(200);
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/${size}/${name}.png` });
+  }
+}
+
+async function inspect(page, name) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'], preload: false })
+    .analyze();
+  expect
+    .soft(
+      violations.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`),
+      name,
+    )
+    .toEqual([]);
+  expect.soft(await page.locator('body').innerText(), name).not.toMatch(RAW_TEXT);
+}
+
+/**
+ * A walk through a feature's screens and states. At each `stop`, `npm test` checks accessibility
+ * and `npm run screenshots` takes a picture at each size.
+ */
+export function tour(feature, walk) {
+  test(`tour: ${feature}`, { tag: '@a11y' }, async ({ app, model, page, context }) => {
+    test.slow();
+    const stop = (state) => (process.env.SCREENSHOTS ? picture : inspect)(page, `${feature}-${state}`);
+    await walk({ app, model, page, context, stop });
+  });
+}
