@@ -9,13 +9,9 @@ const bundlesIn = (folder: string) => globSync(`${folder}/_expo/static/js/*/*.{j
 const holds = (folder: string, text: string) =>
   bundlesIn(folder).some((file) => readFileSync(file).includes(text));
 
-function devSourcesIn(folder: string): string[] {
-  const maps = globSync(`${folder}/_expo/static/js/*/*.map`).map((file) =>
-    JSON.parse(readFileSync(file, 'utf8')),
-  );
-  const sources: string[] = maps.flatMap((map) => map.sources);
-  return sources.filter((source) => /(^|\/)dev\//.test(source) && !source.includes('node_modules'));
-}
+const mapsIn = (folder: string) => globSync(`${folder}/_expo/static/js/*/*.map`);
+const devSourcesIn = (folder: string) =>
+  mapsIn(folder).flatMap((file) => readFileSync(file, 'utf8').match(/"\/dev\/[^"]+\.\w+"/g) ?? []);
 
 /** Exports all three platforms straight after a demo build, with Metro's cache still warm from it. */
 export async function checkRelease() {
@@ -37,6 +33,10 @@ export async function checkRelease() {
   for (const platform of ['ios', 'android']) {
     const [bytecode] = globSync(`${release}/_expo/static/js/${platform}/*.hbc`);
     assert(bytecode, `No ${platform} bundle was made.`);
+    assert(
+      readFileSync(`${bytecode}.map`).includes('"/lib/failure.ts"'),
+      `The ${platform} source map names no sources.`,
+    );
     const { size } = statSync(bytecode);
     console.log(`${platform}: ${(size / 1e6).toFixed(2)} MB of Hermes bytecode`);
     assert(size < BYTECODE_MAX_BYTES, `The ${platform} bytecode is too large.`);
