@@ -41,6 +41,8 @@ const config: ExpoConfig = {
           'Pawlance opens only the photo you choose, to read it or to show it on your dog’s profile.',
       },
     ],
+    ['expo-audio', { microphonePermission, enableBackgroundPlayback: true }],
+    'expo-asset',
     'expo-font',
     'expo-localization',
     'expo-sqlite',

@@ -1,17 +1,8 @@
-import type { ErrorCode } from '@shared/contracts/errors';
 import { t } from '@/i18n';
+import type { failures } from '@/i18n/en/failures';
 
-type FailureKind =
-  | ErrorCode
-  | 'offline'
-  | 'unreachable'
-  | 'not_set_up'
-  | 'ai_off'
-  | 'storage'
-  | 'photo_unreadable'
-  | 'photo_heic'
-  | 'camera'
-  | 'unknown';
+/** Closed: a kind exists only if the catalogue has words for it. */
+type FailureKind = keyof typeof failures;
 
 /** Every way that a request, a photo or a write can fail. */
 export class Failure extends Error {

@@ -4,6 +4,7 @@ import { useSaveScan } from '@/hooks/useSaveScan';
 import { t } from '@/i18n';
 import type { Dog } from '@/lib/dogs/profile';
 import type { Finding } from '@/lib/scans/scan';
+import { AskAboutScan } from '../chat/AskAboutScan';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
@@ -43,6 +44,7 @@ export function ResultScreen({ dog, finding, spent, action, children }: Props) {
   return (
     <Screen title={t('scans.title', { name: dog.name })} onBack={goBack} action={action} footer={footer}>
       {children}
+      {finding && <AskAboutScan finding={finding} dogId={dog.id} />}
     </Screen>
   );
 }

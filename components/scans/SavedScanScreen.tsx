@@ -6,6 +6,7 @@ import { useActiveDog, useDogs } from '@/hooks/useDogs';
 import { useSavedScan } from '@/hooks/useSavedScan';
 import { t } from '@/i18n';
 import { bodyCuesSchema } from '@/lib/scans/body';
+import { AskAboutScan } from '../chat/AskAboutScan';
 import { BodyReport } from '../scanner/BodyReport';
 import { MissingScreen } from '../shell/MissingScreen';
 import { IconButton } from '../ui/IconButton';
@@ -43,6 +44,7 @@ export function SavedScanScreen() {
       <Text variant="supporting">{about.filter(Boolean).join(' · ')}</Text>
       <BodyReport finding={{ ...scan, cues: bodyCuesSchema.parse(scan.cues) }} name={dog.name} />
       <Comparison scan={scan} earlier={earlier} name={dog.name} />
+      <AskAboutScan finding={scan} dogId={dog.id} />
       <Disclaimer source={scan.source} />
     </Screen>
   );

@@ -1,10 +1,18 @@
 import { t } from '@/i18n';
-import { Screen } from '../ui/Screen';
+import { SectionedScreen } from '../shell/SectionedScreen';
+import { CalmingPane } from '../train/CalmingPane';
+import { ClickerPane } from '../train/ClickerPane';
+import { WhistlePane } from '../train/WhistlePane';
 
 export function TrainScreen() {
   return (
-    <Screen inTabs title={t('common.tabs.train')}>
-      {null}
-    </Screen>
+    <SectionedScreen
+      title={t('common.tabs.train')}
+      sections={[
+        { value: 'whistle', label: t('train.whistle.title'), Pane: WhistlePane },
+        { value: 'clicker', label: t('train.clicker.title'), Pane: ClickerPane },
+        { value: 'calming', label: t('train.calming.title'), Pane: CalmingPane },
+      ]}
+    />
   );
 }

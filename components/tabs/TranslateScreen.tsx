@@ -1,5 +1,6 @@
 import { useAllowance } from '@/hooks/useAllowance';
 import { t } from '@/i18n';
+import { BarkPane } from '../bark/BarkPane';
 import { ScannerPane } from '../scanner/ScannerPane';
 import { SectionedScreen } from '../shell/SectionedScreen';
 import { Tag } from '../ui/Tag';
@@ -17,7 +18,10 @@ export function TranslateScreen() {
     <SectionedScreen
       title={t('common.tabs.translate')}
       action={<ScansLeft />}
-      sections={[{ value: 'body', label: t('scanner.section'), Pane: ScannerPane }]}
+      sections={[
+        { value: 'body', label: t('scanner.section'), Pane: ScannerPane },
+        { value: 'bark', label: t('bark.section'), Pane: BarkPane },
+      ]}
     />
   );
 }

@@ -7,5 +7,5 @@ main(async (args) => {
   const model = await startStandInModel({ delayMs: 1200 });
   const backend = await startLocalSupabase(model.secrets);
   console.log(`\nSupabase  ${backend.url}, started here\nAI model  a stand-in that gives sample answers\n`);
-  await serveApp({ backend, standIns: ['demo'] }, args);
+  await serveApp({ backend, standIns: ['demo', 'billing', 'location'] }, args);
 });

@@ -3,6 +3,6 @@ import { serveApp } from '../launcher/expo';
 import { main } from '../launcher/process';
 
 main(async (args) => {
-  const { backend } = await connect();
-  await serveApp({ backend }, args);
+  const { backend, local } = await connect();
+  await serveApp({ backend, standIns: local ? ['billing'] : [] }, args);
 });

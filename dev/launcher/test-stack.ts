@@ -10,7 +10,7 @@ const NO_RATE_LIMIT = { RATE_LIMIT_PER_MINUTE: '100000' };
 export async function startTestStack() {
   const model = await startStandInModel({ scriptable: true });
   const backend = await startLocalSupabase({ ...model.secrets, ...NO_RATE_LIMIT });
-  const appUrl = await serveExport(await exportApp('test', { backend, standIns: [] }));
+  const appUrl = await serveExport(await exportApp('test', { backend, standIns: ['billing', 'location'] }));
   return { appUrl, backend, modelUrl: model.url };
 }
 

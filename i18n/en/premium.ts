@@ -4,3 +4,5 @@ export const premium = {
   scansReturn: 'They come back at midnight. Premium has no limit.',
   notNow: 'Not now',
 };
+
+export const premiumFailures = {};

@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-/** Where the camera, the pickers, the manipulator and the export leave files. */
-const FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Exports'];
+/** Where the camera, the pickers, the manipulator, exports and sounds leave files. */
+const FOLDERS = ['Camera', 'ImagePicker', 'ImageManipulator', 'DocumentPicker', 'Exports', 'Sounds'];
 
 function erase(find: () => File | Directory) {
   try {

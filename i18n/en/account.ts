@@ -1,0 +1,3 @@
+export const account = { title: 'Sign in' };
+
+export const accountFailures = {};

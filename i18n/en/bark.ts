@@ -1,0 +1,3 @@
+export const bark = { section: 'Bark' };
+
+export const barkFailures = {};
