@@ -14,8 +14,8 @@ CREATE TABLE health_entries (
   dueNext TEXT,
   updatedAt INTEGER NOT NULL
 ) STRICT;
-CREATE INDEX health_by_dog ON health_entries (dogId, at);
-CREATE INDEX health_by_type ON health_entries (dogId, type, at);
+CREATE INDEX health_by_dog ON health_entries (dogId, at, id);
+CREATE INDEX health_by_type ON health_entries (dogId, type, at, id);
 
 CREATE TABLE insights (
   id TEXT PRIMARY KEY,

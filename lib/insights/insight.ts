@@ -1,0 +1,13 @@
+import { z } from 'zod';
+import { insightReplySchema } from '@shared/contracts/insight';
+
+/** A row of `insights`, with its two JSON columns, `correlations` and `suggestions`, parsed. */
+export const insightSchema = insightReplySchema.omit({ model: true }).extend({
+  id: z.string().min(1),
+  dogId: z.string().min(1),
+  /** The first of the seven days that it covers. */
+  weekStart: z.iso.date(),
+  source: z.enum(['ai', 'rules', 'demo']),
+  createdAt: z.int().min(0).max(Date.UTC(9999, 0)),
+});
+export type Insight = z.infer<typeof insightSchema>;
