@@ -5,8 +5,10 @@ CREATE TABLE chat_messages (
   conversationId TEXT NOT NULL,
   role TEXT NOT NULL CHECK (role IN ('user', 'assistant')),
   content TEXT NOT NULL,
+  emergency TEXT,
+  source TEXT CHECK (source IN ('ai', 'rules', 'demo')),
   createdAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX chat_by_dog ON chat_messages (dogId, createdAt);
-CREATE INDEX chat_by_conversation ON chat_messages (conversationId, createdAt);
+CREATE INDEX chat_by_conversation ON chat_messages (dogId, conversationId, createdAt);
 `;
