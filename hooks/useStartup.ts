@@ -15,12 +15,16 @@ export function useStartup() {
     [fonts.mono]: require('@/assets/fonts/JetBrainsMono-Regular.ttf'),
   });
   const [records, setRecords] = useState<'loading' | 'ready' | 'failed'>('loading');
+  const [failure, setFailure] = useState<unknown>();
 
   useEffect(() => {
     if (records !== 'loading') return;
     Promise.all([restoreSettings(), preloadDogs()]).then(
       () => setRecords('ready'),
-      () => setRecords('failed'),
+      (error: unknown) => {
+        setFailure(error);
+        setRecords('failed');
+      },
     );
   }, [records]);
 
@@ -29,5 +33,10 @@ export function useStartup() {
     return followToday();
   }, []);
 
-  return { status: fontsLoaded || fontError ? records : 'loading', retry: () => setRecords('loading') };
+  return {
+    status: fontsLoaded || fontError ? records : 'loading',
+    /** The latest failure. It stays through a retry, so the screen does not go blank. */
+    failure,
+    retry: () => setRecords('loading'),
+  };
 }

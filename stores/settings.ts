@@ -1,5 +1,11 @@
 import { create } from 'zustand';
-import { defaultSettings, loadSettings, saveSettings, type Settings } from '@/lib/settings/storage';
+import {
+  defaultSettings,
+  eraseStoredValues,
+  loadSettings,
+  saveSettings,
+  type Settings,
+} from '@/lib/settings/storage';
 
 export const useSettings = create<Settings>(defaultSettings);
 
@@ -11,4 +17,9 @@ export async function restoreSettings() {
 export async function changeSettings(changes: Partial<Settings>) {
   await saveSettings(changes);
   useSettings.setState(changes);
+}
+
+export async function resetSettings() {
+  await eraseStoredValues();
+  useSettings.setState(defaultSettings());
 }

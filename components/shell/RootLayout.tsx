@@ -14,7 +14,7 @@ const theme = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colors.
 void preventAutoHideAsync();
 
 export function RootLayout() {
-  const { status, retry } = useStartup();
+  const { status, failure, retry } = useStartup();
   useEffect(() => {
     if (status !== 'loading') hide();
   }, [status]);
@@ -25,7 +25,9 @@ export function RootLayout() {
         <StatusBar style="light" />
         <Frame>
           {status === 'ready' && <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />}
-          {status === 'failed' && <ErrorScreen retry={retry} />}
+          {status !== 'ready' && failure !== undefined && (
+            <ErrorScreen error={failure} busy={status === 'loading'} retry={retry} />
+          )}
         </Frame>
       </ThemeProvider>
     </QueryClientProvider>

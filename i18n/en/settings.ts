@@ -1,1 +1,63 @@
-export const settings = { title: 'Settings' };
+export const settings = {
+  title: 'Settings',
+  units: 'Units',
+  distanceUnit: 'Distance',
+  weightUnit: 'Weight',
+  aiAndPrivacy: 'AI and privacy',
+  ai: 'Use AI',
+  aiOn: 'Scans, insights and chat go to a third-party AI model when you ask.',
+  aiOff: 'Photo and bark scans, new insights and chat are off. The rest still works.',
+  version: 'Pawlance {{version}}',
+  privacy: {
+    title: 'Privacy',
+    stays: {
+      title: 'Kept on this phone',
+      message:
+        'Your dogs, diary, walks, routes, health log and chats are stored here, and never on our server. There are no adverts, analytics or tracking.',
+    },
+    sentForAi: 'Sent only when you ask',
+    notSent: 'Not sent while AI is off',
+    body: {
+      title: 'Body scan',
+      message:
+        'The photo, made smaller and without its location, with your dog’s breed and ear and tail shape. A guided reading sends nothing.',
+    },
+    bark: {
+      title: 'Bark',
+      message: 'Measurements such as pitch, loudness and length. Never the recording.',
+    },
+    insight: {
+      title: 'Weekly insight',
+      message: 'A week’s counts and totals. Never notes, photos or routes.',
+    },
+    chat: {
+      title: 'Chat',
+      message: 'The last 20 messages of the conversation, and your dog’s profile without its photo.',
+    },
+    route: {
+      title: 'Where it goes',
+      message:
+        'Through our server to a third-party AI model. Our server stores none of it. The server’s host sees your internet address, and the model’s provider has its own rules on what it keeps.',
+    },
+    otherwise: 'Apart from AI',
+    account: {
+      title: 'Your account',
+      message:
+        'Needed only for Premium. The server then keeps your email address, sign-in details and subscription status, until you delete the account.',
+    },
+    maps: {
+      title: 'Maps',
+      message: 'Apple or Google draws the map behind a walk, and so learns which area is on screen.',
+    },
+    backups: {
+      title: 'Phone backups',
+      message:
+        'An iPhone’s own backup includes your records. Android’s cloud backup leaves them out, so export them before you change phones.',
+    },
+    exports: {
+      title: 'Exports',
+      message:
+        'An export goes only where you send it. It holds your routes and photos, and anyone with the file can read it.',
+    },
+  },
+};

@@ -3,6 +3,7 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { STORAGE_NAME } from '@/constants/storage';
 import { Failure } from '../failure';
+import { UNITS } from './units';
 
 const livesIn = (...regions: string[]) => regions.includes(getLocales()[0]?.regionCode ?? '');
 
@@ -13,8 +14,8 @@ const settingsSchema = z.object({
   activeDogId: z.string().nullable().catch(null),
   reminderOn: z.boolean().catch(false),
   reminderTime: z.iso.time({ precision: -1 }).catch('18:00'),
-  distanceUnit: z.enum(['km', 'mi']).catch(() => (livesIn('US', 'GB', 'LR', 'MM') ? 'mi' : 'km')),
-  weightUnit: z.enum(['kg', 'lb']).catch(() => (livesIn('US', 'LR', 'MM') ? 'lb' : 'kg')),
+  distanceUnit: z.enum(UNITS.distanceUnit).catch(() => (livesIn('US', 'GB', 'LR', 'MM') ? 'mi' : 'km')),
+  weightUnit: z.enum(UNITS.weightUnit).catch(() => (livesIn('US', 'LR', 'MM') ? 'lb' : 'kg')),
   entitlement: z.enum(['free', 'premium']).catch('free'),
   entitlementCheckedAt: z.number().catch(0),
 });
@@ -48,4 +49,10 @@ export async function saveSettings(changes: Partial<Settings>) {
   await AsyncStorage.multiSet(pairs).catch((error: unknown) => {
     throw new Failure('storage', error);
   });
+}
+
+/** Removes the settings, and whatever else the app keeps beside them, such as the session. */
+export async function eraseStoredValues() {
+  const keys = await AsyncStorage.getAllKeys();
+  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${STORAGE_NAME}.`)));
 }

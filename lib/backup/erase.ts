@@ -1,0 +1,15 @@
+import { type Sql, write } from '../db';
+
+/** Every table of the schema, each after the ones it refers to. */
+export async function listTables(sql: Sql): Promise<string[]> {
+  const tables = await sql.all<{ name: string }>(
+    `SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*' ORDER BY rowid`,
+  );
+  return tables.map(({ name }) => name);
+}
+
+/** All or nothing. `secure_delete` overwrites what the rows held. */
+export const eraseRecords = () =>
+  write(async (sql) => {
+    for (const table of (await listTables(sql)).reverse()) await sql.run(`DELETE FROM ${table}`);
+  });
