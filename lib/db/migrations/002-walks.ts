@@ -10,9 +10,11 @@ CREATE TABLE walks (
   movingS INTEGER NOT NULL,
   paceSecPerKm REAL,
   mood TEXT CHECK (mood IN ('happy', 'anxious', 'curious', 'alert', 'tired')),
-  routePolyline TEXT NOT NULL
+  routePolyline TEXT NOT NULL,
+  resumedAt INTEGER
 ) STRICT;
-CREATE INDEX walks_by_dog ON walks (dogId, startedAt);
+CREATE INDEX walks_by_dog ON walks (dogId, endedAt);
+CREATE INDEX walks_by_end ON walks (endedAt);
 CREATE UNIQUE INDEX one_open_walk ON walks (status <> 'completed') WHERE status <> 'completed';
 
 CREATE TRIGGER walk_takes_its_entry AFTER DELETE ON walks BEGIN
@@ -25,7 +27,8 @@ CREATE TABLE walk_points (
   lat REAL NOT NULL,
   lng REAL NOT NULL,
   accuracyM REAL,
-  t INTEGER NOT NULL
+  t INTEGER NOT NULL,
+  stretch INTEGER NOT NULL DEFAULT 0
 ) STRICT;
 CREATE INDEX points_by_walk ON walk_points (walkId, t);
 

@@ -1,0 +1,42 @@
+import { getDistance } from 'geolib';
+
+export interface Place {
+  lat: number;
+  lng: number;
+}
+
+const METRES_PER_DEGREE = 111_320;
+
+/** Along the great circle, to the centimetre. */
+export const metresBetween = (from: Place, to: Place) => getDistance(from, to, 0.01);
+
+/** Metres east and north of `origin`. The ground is flat enough over a walk, and the date line is no edge. */
+export function offsetFrom(origin: Place, { lat, lng }: Place) {
+  const degreesEast = ((lng - origin.lng + 540) % 360) - 180;
+  return {
+    east: degreesEast * METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
+    north: (lat - origin.lat) * METRES_PER_DEGREE,
+  };
+}
+
+function metresOffSegment(place: Place, from: Place, to: Place) {
+  const point = offsetFrom(from, place);
+  const end = offsetFrom(from, to);
+  const along = (point.east * end.east + point.north * end.north) / (end.east ** 2 + end.north ** 2 || 1);
+  const share = Math.min(1, Math.max(0, along));
+  return Math.hypot(point.east - share * end.east, point.north - share * end.north);
+}
+
+/** Douglas–Peucker: leaves out the places that bend the line by less than `toleranceM`. */
+export function simplify(line: Place[], toleranceM: number): Place[] {
+  const [first, last] = [line[0], line.at(-1)];
+  if (!first || !last || line.length < 3) return line;
+  const offsets = line.map((place) => metresOffSegment(place, first, last));
+  const widest = Math.max(...offsets);
+  if (widest <= toleranceM) return [first, last];
+  const bend = offsets.indexOf(widest);
+  return [
+    ...simplify(line.slice(0, bend + 1), toleranceM),
+    ...simplify(line.slice(bend), toleranceM).slice(1),
+  ];
+}
