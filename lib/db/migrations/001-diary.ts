@@ -30,6 +30,7 @@ CREATE TABLE scans (
   createdAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX scans_by_dog ON scans (dogId, createdAt);
+CREATE INDEX scans_by_kind ON scans (dogId, kind, createdAt);
 
 CREATE TABLE diary_entries (
   id TEXT PRIMARY KEY,
