@@ -1,40 +1,92 @@
-import { format } from 'date-fns/format';
 import { router } from 'expo-router';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useDiary } from '@/hooks/useDiary';
 import { useActiveDog } from '@/hooks/useDogs';
 import { t } from '@/i18n';
-import { MoodTag } from '../scans/MoodTag';
+import { dayOf } from '@/lib/days';
+import { dayName } from '@/lib/diary/day-name';
+import type { DiaryEntry } from '@/lib/diary/entry';
+import { useToday } from '@/stores/today';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Row } from '../ui/Layout';
-import { PressablePanel } from '../ui/Panel';
+import { Column } from '../ui/Layout';
+import { PanelHeading } from '../ui/Panel';
+import { PillChoice } from '../ui/Pill';
 import { scrollProps } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
-import { Text } from '../ui/Text';
+import { EntryCard } from './EntryCard';
+import { NoteSheet } from './NoteSheet';
+
+const FILTERS = ['all', 'scan', 'note', 'walk'] as const;
+type Filter = (typeof FILTERS)[number];
 
 export function DiaryPane() {
-  const entries = useDiary(useActiveDog().id);
-  const empty = (
-    <EmptyState title={t('diary.empty.title')} message={t('diary.empty.message')}>
-      <Button label={t('diary.empty.action')} onPress={() => router.navigate('/translate?section=body')} />
-    </EmptyState>
-  );
+  const dog = useActiveDog();
+  const today = useToday();
+  const [filter, setFilter] = useState<Filter>('all');
+  const [note, setNote] = useState<DiaryEntry | 'new' | null>(null);
+  const { entries, hasMore, loadMore } = useDiary(dog.id, filter === 'all' ? null : filter);
+
+  function addNote() {
+    // The new note must not be hidden by the filter.
+    if (filter !== 'note') setFilter('all');
+    setNote('new');
+  }
+
   return (
-    <FlatList
-      {...scrollProps}
-      data={entries}
-      ListEmptyComponent={entries ? empty : <Skeleton heights={[110, 110]} />}
-      renderItem={({ item }) => (
-        <PressablePanel onPress={() => router.push(`/scan/${item.refId}`)}>
-          <Row spread>
-            <Text variant="capitals">{t(`scans.kinds.${item.kind ?? 'body'}`)}</Text>
-            <Text variant="figure">{format(item.createdAt, 'd MMM, HH:mm')}</Text>
-            <MoodTag mood={item.mood ?? 'unclear'} />
-          </Row>
-          <Text>{item.explanation}</Text>
-        </PressablePanel>
+    <>
+      <FlatList
+        key={dog.id}
+        {...scrollProps}
+        data={entries}
+        initialNumToRender={6}
+        windowSize={7}
+        onEndReached={hasMore ? loadMore : undefined}
+        ListHeaderComponent={
+          <Column gap="sm">
+            <Button icon={NotebookPen} label={t('diary.note.add')} onPress={addNote} />
+            <PillChoice
+              label={t('diary.filter')}
+              choices={FILTERS.map((value) => ({ value, label: t(`diary.filters.${value}`) }))}
+              value={filter}
+              onChange={setFilter}
+            />
+          </Column>
+        }
+        ListEmptyComponent={entries ? <NoEntries filter={filter} /> : <Skeleton heights={[136, 114, 136]} />}
+        ListFooterComponent={hasMore ? <Skeleton heights={[114]} /> : undefined}
+        renderItem={({ item, index }) => {
+          const above = entries?.[index - 1];
+          return (
+            <Column gap="sm">
+              {(!above || dayOf(above.createdAt) !== dayOf(item.createdAt)) && (
+                <PanelHeading label={dayName(item.createdAt, today, 'EEEE d MMMM')} />
+              )}
+              <EntryCard entry={item} onEditNote={setNote} />
+            </Column>
+          );
+        }}
+      />
+      {note && (
+        <NoteSheet dog={dog} entry={note === 'new' ? undefined : note} onClose={() => setNote(null)} />
       )}
-    />
+    </>
+  );
+}
+
+function NoEntries({ filter }: { filter: Filter }) {
+  const walks = filter === 'walk';
+  return (
+    <EmptyState title={t(`diary.empty.${filter}.title`)} message={t(`diary.empty.${filter}.message`)}>
+      {filter !== 'note' && (
+        <Button
+          variant="secondary"
+          label={t(walks ? 'diary.goToWalks' : 'diary.tryScan')}
+          onPress={() => router.navigate(walks ? '/log?section=walks' : '/translate?section=body')}
+        />
+      )}
+    </EmptyState>
   );
 }

@@ -1,8 +1,10 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import X from 'lucide-react-native/icons/x';
+import { type ComponentRef, useEffect, useRef } from 'react';
+import type { TextInput } from 'react-native';
 import type { DogForm } from '@/hooks/useDogForm';
 import { t } from '@/i18n';
-import { SEXES } from '@/lib/dogs/profile';
+import { EARLIEST_BIRTH_DATE, SEXES } from '@/lib/dogs/profile';
 import { useToday } from '@/stores/today';
 import { Button } from '../ui/Button';
 import { DateTimeField } from '../ui/DateTimeField';
@@ -11,10 +13,18 @@ import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Segmented } from '../ui/Segmented';
 import { AnatomyFields } from './AnatomyFields';
+import { BreedField } from './BreedField';
 import { DogPhoto } from './DogPhoto';
 
 export function DogFields({ form: { values, errors, set, choosePhoto } }: { form: DogForm }) {
   const today = useToday();
+  const nameInput = useRef<ComponentRef<typeof TextInput>>(null);
+
+  // The name may have scrolled out of sight by the time the form is saved.
+  useEffect(() => {
+    if (errors.name) nameInput.current?.focus();
+  }, [errors.name]);
+
   return (
     <Column gap="gutter">
       <Row gap="stack">
@@ -32,6 +42,7 @@ export function DogFields({ form: { values, errors, set, choosePhoto } }: { form
         )}
       </Row>
       <TextField
+        ref={nameInput}
         label={t('dogs.name')}
         hint={t('dogs.optional')}
         error={errors.name}
@@ -40,11 +51,10 @@ export function DogFields({ form: { values, errors, set, choosePhoto } }: { form
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <TextField
-        label={t('dogs.breed')}
+      <BreedField
         error={errors.breed}
         value={values.breed ?? ''}
-        onChangeText={(breed) => set({ breed })}
+        onChange={(breed) => set({ breed: breed || null })}
       />
       <DateTimeField
         optional
@@ -52,6 +62,7 @@ export function DogFields({ form: { values, errors, set, choosePhoto } }: { form
         mode="date"
         label={t('dogs.birthDate')}
         error={errors.birthDate}
+        min={EARLIEST_BIRTH_DATE}
         max={today}
         value={values.birthDate}
         onChange={(birthDate) => set({ birthDate })}

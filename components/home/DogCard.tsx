@@ -1,48 +1,64 @@
 import { router } from 'expo-router';
-import ScanEye from 'lucide-react-native/icons/scan-eye';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { colors, radii, space } from '@/constants/theme';
 import { t } from '@/i18n';
-import { describeAge } from '@/lib/dogs/age';
+import { breedAndAge } from '@/lib/dogs/age';
 import type { Dog } from '@/lib/dogs/profile';
-import { levelOf } from '@/lib/progress/xp';
+import { BondMeter } from '../achievements/BondMeter';
 import { DogPhoto } from '../dogs/DogPhoto';
-import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
 import { Column, Row } from '../ui/Layout';
 import { Panel } from '../ui/Panel';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { QuickActions } from './QuickActions';
+
+/** On a narrower screen, the level and the XP do not fit on one line beside the photo. */
+const ROOMY_WIDTH = 375;
 
 export function DogCard({ dog }: { dog: Dog }) {
-  const { level, nextAt, share } = levelOf(dog.xp);
-  const about = [dog.breed, dog.birthDate && describeAge(dog.birthDate)].filter(Boolean).join(' · ');
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width / fontScale >= ROOMY_WIDTH;
+  const about = breedAndAge(dog);
   return (
-    <Panel>
+    <Panel style={styles.card}>
       <Row gap="md">
         <Touchable
           label={t('home.editDog', { name: dog.name })}
-          onPress={() => router.push(`/dog/${dog.id}`)}
+          onPress={() => router.navigate(`/dog/${dog.id}`)}
         >
-          <DogPhoto uri={dog.photoUri} />
+          <DogPhoto uri={dog.photoUri} size={roomy ? 84 : 64} />
+          <View style={styles.pencil}>
+            <Icon icon={Pencil} size={12} />
+          </View>
         </Touchable>
-        <Column grow gap="xs">
-          <Text variant="title" numberOfLines={2}>
-            {dog.name}
-          </Text>
-          {about ? <Text variant="supporting">{about}</Text> : null}
-          <Row wrap spread>
-            <Text variant="supporting" tone="amber">
-              {t('home.level', { level })}
+        <Column grow gap="sm">
+          <Column gap="none">
+            <Text variant="title" role="heading" aria-level={2}>
+              {dog.name}
             </Text>
-            <Text variant="figure">{t('home.xp', { xp: dog.xp, nextAt })}</Text>
-          </Row>
-          <ProgressBar label={t('home.level', { level })} share={share} />
+            {about ? <Text variant="supporting">{about}</Text> : null}
+          </Column>
+          {roomy && <BondMeter xp={dog.xp} />}
         </Column>
       </Row>
-      <Button
-        icon={ScanEye}
-        label={t('home.scan')}
-        onPress={() => router.navigate('/translate?section=body')}
-      />
+      {!roomy && <BondMeter xp={dog.xp} />}
+      <QuickActions />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  pencil: {
+    position: 'absolute',
+    right: -space.xs,
+    bottom: -space.xs,
+    padding: 6,
+    borderRadius: radii.round,
+    borderWidth: 2,
+    borderColor: colors.panel,
+    backgroundColor: colors.line,
+  },
+});

@@ -2,6 +2,7 @@ import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { differenceInWeeks } from 'date-fns/differenceInWeeks';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from '@/i18n';
+import type { Profile } from './profile';
 
 /** As owners say it: weeks for a small puppy, then months, then years. */
 export function describeAge(birthDate: string, now = Date.now()): string {
@@ -12,3 +13,7 @@ export function describeAge(birthDate: string, now = Date.now()): string {
     ? t('dogs.months', { count: months })
     : t('dogs.years', { count: Math.floor(months / 12) });
 }
+
+/** The line under a dog's name. Empty when neither is known. */
+export const breedAndAge = ({ breed, birthDate }: Profile) =>
+  [breed, birthDate && describeAge(birthDate)].filter(Boolean).join(' · ');

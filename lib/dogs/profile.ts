@@ -5,6 +5,9 @@ import { dayOf } from '../days';
 
 export const SEXES = ['f', 'm', 'unknown'] as const;
 
+/** Before any living dog was born, so an earlier date is a mistyped year. */
+export const EARLIEST_BIRTH_DATE = '1990-01-01';
+
 export const profileSchema = z.object({
   name: z
     .string()
@@ -18,7 +21,8 @@ export const profileSchema = z.object({
     .nullable()
     .transform((breed) => breed || null),
   birthDate: z.iso
-    .date(t('dogs.birthDateInvalid'))
+    .date(t('dogs.birthYearInvalid'))
+    .refine((day) => day >= EARLIEST_BIRTH_DATE, t('dogs.birthYearInvalid'))
     .refine((day) => day <= dayOf(Date.now()), t('dogs.birthDateInvalid'))
     .nullable(),
   sex: z.enum(SEXES),

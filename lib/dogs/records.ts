@@ -11,3 +11,6 @@ export function saveDog(id: string, draft: Profile) {
     await sql.run(`UPDATE dogs SET ${assignments.join()} WHERE id = ?`, ...Object.values(changes), id);
   });
 }
+
+/** Foreign keys take every record of the dog with it, and its photo is in its row. */
+export const deleteDog = (id: string) => write((sql) => sql.run('DELETE FROM dogs WHERE id = ?', id));

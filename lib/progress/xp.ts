@@ -1,4 +1,5 @@
 export const XP = { scan: 10, walk: 20, health: 5, note: 5 } as const;
+export type Deed = keyof typeof XP;
 
 const XP_PER_SQUARED_LEVEL = 50;
 

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
+import { t } from '@/i18n';
+import { suggestBreeds } from '@/lib/dogs/breeds';
+import { TextField } from '../ui/Field';
+import { Column, Row } from '../ui/Layout';
+import { Pill } from '../ui/Pill';
+
+interface Props {
+  value: string;
+  error?: string;
+  onChange(breed: string): void;
+}
+
+/** Any text is a breed. Suggestions only save typing. */
+export function BreedField({ value, error, onChange }: Props) {
+  const [suggestions, setSuggestions] = useState<string[]>([]);
+
+  function change(breed: string, next: string[]) {
+    onChange(breed);
+    setSuggestions(next);
+  }
+
+  return (
+    <Column gap="xs">
+      <TextField
+        label={t('dogs.breed')}
+        error={error}
+        value={value}
+        onChangeText={(typed) => change(typed, suggestBreeds(typed))}
+        autoCorrect={false}
+      />
+      {suggestions.length > 0 && (
+        <Row wrap gap="none" role="group" aria-label={t('dogs.suggestions')} style={styles.pills}>
+          {suggestions.map((breed) => (
+            <Pill key={breed} label={breed} onPress={() => change(breed, [])} />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ pills: { columnGap: space.sm } });
