@@ -1,1 +1,33 @@
-export const InsightsPane = () => null;
+import { FlatList } from 'react-native';
+import { useActiveDog } from '@/hooks/useDogs';
+import { useInsights } from '@/hooks/useInsights';
+import { useRecords } from '@/hooks/useRecords';
+import { moodHistory } from '@/lib/insights/moods';
+import { Column } from '../ui/Layout';
+import { scrollProps } from '../ui/Screen';
+import { Skeleton } from '../ui/Skeleton';
+import { InsightCard } from './InsightCard';
+import { MoodPanel } from './MoodPanel';
+import { NextInsight } from './NextInsight';
+
+export function InsightsPane() {
+  const dog = useActiveDog();
+  const history = useRecords(['mood-history', dog.id], () => moodHistory(dog.id));
+  const { readiness, rows, loadMore } = useInsights(dog.id);
+  const header = history && readiness && (
+    <Column>
+      <MoodPanel dog={dog} history={history} />
+      <NextInsight dogId={dog.id} {...readiness} />
+    </Column>
+  );
+  return (
+    <FlatList
+      {...scrollProps}
+      data={header && rows}
+      initialNumToRender={2}
+      onEndReached={loadMore}
+      ListHeaderComponent={header ?? <Skeleton heights={[360, 170]} />}
+      renderItem={({ item }) => <InsightCard insight={item} />}
+    />
+  );
+}

@@ -1,5 +1,10 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
-import { insightReplySchema } from '@shared/contracts/insight';
+import { INSIGHT_DAYS, insightReplySchema } from '@shared/contracts/insight';
+import { dayOf } from '../days';
+import { shortDate } from '../health/wording';
 
 /** A row of `insights`, with its two JSON columns, `correlations` and `suggestions`, parsed. */
 export const insightSchema = insightReplySchema.omit({ model: true }).extend({
@@ -11,3 +16,8 @@ export const insightSchema = insightReplySchema.omit({ model: true }).extend({
   createdAt: z.int().min(0).max(Date.UTC(9999, 0)),
 });
 export type Insight = z.infer<typeof insightSchema>;
+
+export function describeWeek({ weekStart }: Insight): string {
+  const first = parseISO(weekStart);
+  return `${format(first, 'd MMM')} – ${shortDate(dayOf(addDays(first, INSIGHT_DAYS - 1)))}`;
+}

@@ -1,11 +1,10 @@
 import { z } from 'zod';
-import { MOODS } from '../body/vocabulary.ts';
+import { LOGGED_MOODS, sumOf } from '../insight/counts.ts';
 
 export const INSIGHT_DAYS = 7;
 export const INSIGHT_MIN_ENTRIES = 3;
 export const INSIGHT_REQUEST_MAX_BYTES = 4000;
 
-export const moodSchema = z.enum([...MOODS, 'tired']);
 const count = z.int().min(0).max(10_000_000);
 /** Null when nothing of the kind was logged that day, which is unknown rather than zero. */
 const logged = count.nullable();
@@ -13,7 +12,7 @@ const logged = count.nullable();
 const daySchema = z.strictObject({
   date: z.iso.date(),
   diaryEntries: count,
-  moods: z.record(moodSchema, count).nullable(),
+  moods: z.record(z.enum(LOGGED_MOODS), count).nullable(),
   walks: logged,
   walkMinutes: logged,
   meals: logged,
@@ -26,7 +25,7 @@ export type DayCounts = z.infer<typeof daySchema>;
 /** Dates and counts, oldest first. There is no place in it for a name, a note or a location. */
 export const insightRequestSchema = z
   .strictObject({ days: z.array(daySchema).length(INSIGHT_DAYS) })
-  .refine(({ days }) => days.reduce((sum, day) => sum + day.diaryEntries, 0) >= INSIGHT_MIN_ENTRIES);
+  .refine(({ days }) => sumOf(days, (day) => day.diaryEntries) >= INSIGHT_MIN_ENTRIES);
 
 const sentences = (max: number) => z.string().trim().min(1).max(max);
 

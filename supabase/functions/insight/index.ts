@@ -1,0 +1,3 @@
+import { insight } from './handler.ts';
+
+Deno.serve(insight);
