@@ -10,6 +10,8 @@ import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { changeSettings, useSettings } from '@/stores/settings';
 import { DeleteAllPanel } from '../backup/DeleteAllPanel';
+import { ExportRow } from '../backup/ExportRow';
+import { ImportRow } from '../backup/ImportRow';
 import { PremiumSettings } from '../premium/PremiumSettings';
 import { Column } from '../ui/Layout';
 import { ListRow, SwitchRow } from '../ui/ListRow';
@@ -55,6 +57,10 @@ export function SettingsScreen() {
             label={t('onboarding.vet.title')}
             detail={t('onboarding.vet.message')}
           />
+        </Group>
+        <Group label={t('backup.title')}>
+          <ExportRow />
+          <ImportRow />
         </Group>
         <DeleteAllPanel />
         <Text variant="caption" centred>

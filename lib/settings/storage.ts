@@ -3,19 +3,21 @@ import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { STORAGE_NAME } from '@/constants/storage';
 import { Failure } from '../failure';
-import { UNITS } from './units';
+import { preferencesSchema } from './preferences';
 
 const livesIn = (...regions: string[]) => regions.includes(getLocales()[0]?.regionCode ?? '');
+
+const { activeDogId, reminderTime, distanceUnit, weightUnit } = preferencesSchema.shape;
 
 /** A missing or damaged value falls back alone, and the others are kept. */
 const settingsSchema = z.object({
   disclaimerAccepted: z.boolean().catch(false),
   aiOn: z.boolean().catch(false),
-  activeDogId: z.string().nullable().catch(null),
+  activeDogId: activeDogId.catch(null),
   reminderOn: z.boolean().catch(false),
-  reminderTime: z.iso.time({ precision: -1 }).catch('18:00'),
-  distanceUnit: z.enum(UNITS.distanceUnit).catch(() => (livesIn('US', 'GB', 'LR', 'MM') ? 'mi' : 'km')),
-  weightUnit: z.enum(UNITS.weightUnit).catch(() => (livesIn('US', 'LR', 'MM') ? 'lb' : 'kg')),
+  reminderTime: reminderTime.catch('18:00'),
+  distanceUnit: distanceUnit.catch(() => (livesIn('US', 'GB', 'LR', 'MM') ? 'mi' : 'km')),
+  weightUnit: weightUnit.catch(() => (livesIn('US', 'LR', 'MM') ? 'lb' : 'kg')),
   entitlement: z.enum(['free', 'premium']).catch('free'),
   entitlementCheckedAt: z.number().catch(0),
 });
