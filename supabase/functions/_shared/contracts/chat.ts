@@ -11,7 +11,7 @@ const replyText = z.string().trim().min(1).max(REPLY_MAX);
 
 const turnSchema = z.discriminatedUnion('role', [
   z.object({ role: z.literal('user'), content: z.string().trim().min(1).max(QUESTION_MAX) }),
-  z.object({ role: z.literal('assistant'), content: replyText }),
+  z.object({ role: z.literal('assistant'), content: replyText, urgent: z.boolean().default(false) }),
 ]);
 
 export const chatRequestSchema = z.object({
