@@ -1,33 +1,34 @@
-const list = (words: string) => words.trim().split(/\s+/);
+import { DENIALS, NOT_HAPPENING } from './harmless';
+import { SIGNS } from './signs';
 
-/** The words that the rules lean on most, and that are mistyped in a hurry. */
+const list = (words: string) => words.match(/[a-z]+/g) ?? [];
+
+/** Unlike any other word, so two slips still point to them. */
+const HARD_WORDS = list(`
+  chocolate xylitol macadamia rhododendron daffodil marijuana ibuprofen paracetamol acetaminophen naproxen
+  antidepressants antifreeze heatstroke unconscious unresponsive lethargic diarrhoea anaphylaxis`);
+
+/** The other words that the rules lean on most. One slip is forgiven. */
 const KEY_WORDS = list(`
-  poison poisoned poisoning poisonous toxic overdose swallowed ingested eaten chewed licked drank
-  chocolate grape grapes raisin raisins sultanas onion onions garlic xylitol macadamia avocado alcohol caffeine
-  mushroom mushrooms daffodil rhododendron azalea oleander marijuana cannabis nicotine cigarette
-  ibuprofen paracetamol acetaminophen tylenol advil aspirin naproxen adderall antidepressants medication medicine
-  tablets pills painkillers vitamins antifreeze bleach detergent fertiliser pesticide insecticide pellets
-  battery batteries magnet magnets needle skewer
-  seizure seizures seizing convulsing convulsions twitching foaming frothing
-  bleeding blood bloody wound puncture broken fracture attacked snake rattlesnake scorpion stung
-  bloat bloated swollen swelling distended stomach belly abdomen retching heaving
-  heatstroke overheated overheating panting hypothermia temperature
-  breathe breathing choking choked gasping struggling difficulty throat tongue
-  collapse collapsed unconscious unresponsive fainted paralysed staggering lethargic disoriented
-  vomit vomited vomiting throwing puking diarrhoea urinate urinating urine straining
-  pregnant labour contractions whelping emergency electrocuted drowned anaphylaxis allergic
-`);
+  poison poisoned poisoning poisonous toxic overdose swallowed ingested eaten chewed licked
+  grapes raisin raisins sultanas onion onions garlic alcohol caffeine mushroom mushrooms brownies
+  azalea oleander cannabis nicotine cigarette tylenol advil aspirin adderall medication medicine
+  tablets painkillers vitamins bleach detergent fertiliser pesticide insecticide pellets
+  battery batteries magnet magnets needle seizure seizures seizing convulsing convulsions twitching
+  foaming frothing bleeding blood bloody puncture broken fracture attacked snake rattlesnake scorpion
+  bloat bloated swollen swelling distended stomach abdomen retching heaving overheated overheating
+  panting hypothermia temperature breathe breathing choking gasping struggling difficulty throat tongue
+  collapse collapsed fainted paralysed staggering disoriented vomit vomited vomiting throwing puking
+  urinate urinating straining pregnant labour contractions whelping emergency electrocuted allergic`);
 
-/** Real words that are one slip from a key word. */
-const LOOKALIKES = list(`
-  beach breach breeding blending boat brood bloom raising grade grades graze grace graph snack shake sneak
-  cooking cooked chewer checked cheered locked liked linked lacked tables piles pulls needed would
-  parting painting planting pasting patting panning having hearing heading healing heating reaching
-  stating staining streaming stung sting strung swung smelling selling spelling sizing switching forming
-  bully bella bells poking eater drink drunk attached painted threat breath breathed batter
-`);
+/** Real words that are one slip from a word of the rules. */
+const LOOKALIKES = `
+  beach breach breaching breeding blending blond bloom brood boat blot raising grades grates graves grazes
+  snack shake sneak stake sake cooking chewer liked linked lacked tables would topic tonic prison
+  parting painting planting pasting patting hearing heading healing heating reaching staining spraining
+  smelling selling spelling sizing forming grasping overeating overhearing meditation aspiring batter tired`;
 
-const KNOWN = new Set([...KEY_WORDS, ...LOOKALIKES]);
+const KNOWN = new Set(list([Object.values(SIGNS), DENIALS, NOT_HAPPENING, KEY_WORDS, LOOKALIKES].join()));
 
 /** Whether at most `slips` added, dropped, changed or swapped letters turn one word into the other. */
 function within(slips: number, a: string, b: string): boolean {
@@ -51,16 +52,20 @@ const soundOf = (word: string) =>
     .replace(/(.)\1/g, '$1')
     .replace(/(er|ure?)$/, 'r');
 
-const BY_SOUND = new Map(KEY_WORDS.map((word) => [soundOf(word), word]));
+const BY_SOUND = new Map([...HARD_WORDS, ...KEY_WORDS].map((word) => [soundOf(word), word]));
 
-/** The key word that was probably meant, or the word itself. A long word may hold two slips. */
+const swapsOf = (word: string) =>
+  [...word.slice(1)].map((letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
+
+/** The word of the rules that was probably meant, or the word itself. */
 export function respell(word: string): string {
-  if (word.length < 4 || KNOWN.has(word)) return word;
-  const candidates = KEY_WORDS.filter((key) => key[0] === word[0]);
+  if (word.length < 4 || word.length > 20 || KNOWN.has(word)) return word;
+  const near = (slips: number) => (key: string) => key[0] === word[0] && within(slips, word, key);
   return (
     BY_SOUND.get(soundOf(word)) ??
-    candidates.find((key) => within(1, word, key)) ??
-    candidates.find((key) => key.length >= 9 && within(2, word, key)) ??
+    KEY_WORDS.find(near(1)) ??
+    HARD_WORDS.find(near(2)) ??
+    swapsOf(word).find((swapped) => KNOWN.has(swapped)) ??
     word
   );
 }
