@@ -27,7 +27,7 @@ export function DiaryPane() {
   const today = useToday();
   const [filter, setFilter] = useState<Filter>('all');
   const [note, setNote] = useState<DiaryEntry | 'new' | null>(null);
-  const { entries, hasMore, loadMore } = useDiary(dog.id, filter === 'all' ? null : filter);
+  const { rows: entries, loadMore } = useDiary(dog.id, filter === 'all' ? null : filter);
 
   function addNote() {
     // The new note must not be hidden by the filter.
@@ -43,7 +43,8 @@ export function DiaryPane() {
         data={entries}
         initialNumToRender={6}
         windowSize={7}
-        onEndReached={hasMore ? loadMore : undefined}
+        onEndReached={loadMore}
+        onEndReachedThreshold={2}
         ListHeaderComponent={
           <Column gap="sm">
             <Button icon={NotebookPen} label={t('diary.note.add')} onPress={addNote} />
@@ -56,7 +57,6 @@ export function DiaryPane() {
           </Column>
         }
         ListEmptyComponent={entries ? <NoEntries filter={filter} /> : <Skeleton heights={[136, 114, 136]} />}
-        ListFooterComponent={hasMore ? <Skeleton heights={[114]} /> : undefined}
         renderItem={({ item, index }) => {
           const above = entries?.[index - 1];
           return (

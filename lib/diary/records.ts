@@ -15,7 +15,7 @@ export interface DiaryRow extends DiaryEntry {
 }
 
 /** Entries can share a moment, so the id completes a place in the diary. */
-export type DiaryCursor = Pick<DiaryEntry, 'createdAt' | 'id'>;
+type DiaryCursor = Pick<DiaryEntry, 'createdAt' | 'id'>;
 
 type Joined = DiaryEntry &
   Omit<NonNullable<DiaryRow['scan']>, 'flags'> &
@@ -55,7 +55,7 @@ async function selectRows(dogId: string, clauses: string, ...values: SqlValue[])
 }
 
 /** Newest first, from just after `after`. An index finds the place, so every page costs the same. */
-export const diaryPage = (dogId: string, type: DiaryEntry['type'] | null, after: DiaryCursor | null) =>
+export const diaryPage = (dogId: string, type: DiaryEntry['type'] | null, after?: DiaryCursor) =>
   selectRows(
     dogId,
     `${type ? 'AND e.type = ?' : ''} ${after ? 'AND (e.createdAt, e.id) < (?, ?)' : ''}
