@@ -3,6 +3,9 @@ import type { ExpoConfig } from 'expo/config';
 const page = '#0D0E16';
 const cameraPermission = 'Pawlance uses the camera to photograph your dog and read its body language.';
 const microphonePermission = 'Pawlance uses the microphone to measure a bark. Recordings stay on this phone.';
+const locationPermission =
+  'Pawlance uses your location to map and measure a walk. Routes stay on this phone.';
+const silhouette = './assets/images/adaptive-icon.png';
 
 const config: ExpoConfig = {
   name: 'Pawlance',
@@ -22,8 +25,8 @@ const config: ExpoConfig = {
     package: 'app.pawlance',
     allowBackup: false,
     adaptiveIcon: {
-      foregroundImage: './assets/images/adaptive-icon.png',
-      monochromeImage: './assets/images/adaptive-icon.png',
+      foregroundImage: silhouette,
+      monochromeImage: silhouette,
       backgroundColor: '#1A1D2E',
     },
   },
@@ -42,6 +45,21 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-audio', { microphonePermission, enableBackgroundPlayback: true }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: locationPermission,
+        locationFullAccuracyPermission: locationPermission,
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
+        androidForegroundServiceIcon: silhouette,
+      },
+    ],
+    ['expo-notifications', { icon: silhouette, color: '#816E9D', enableRemoteNotifications: false }],
+    ['react-native-maps', { androidGoogleMapsApiKey: process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY }],
     'expo-asset',
     'expo-font',
     'expo-localization',

@@ -30,3 +30,18 @@ export function formatStopwatch(seconds: number) {
 /** "10:00", the time for one kilometre or mile. */
 export const paceFigure = (secondsPerKm: number, unit: DistanceUnit) =>
   formatStopwatch((secondsPerKm * METRES_IN[unit]) / METRES_IN.km);
+
+const SHORT_UNITS = { km: { name: 'm', metres: 1 }, mi: { name: 'ft', metres: 0.3048 } } as const;
+
+/** "30 m" or "98 ft" */
+export const formatShortLength = (metres: number, unit: DistanceUnit) =>
+  `${Math.round(metres / SHORT_UNITS[unit].metres)} ${t(`walks.units.${SHORT_UNITS[unit].name}`)}`;
+
+/** For a scale bar: the longest of 1, 2, 5, 10, 20 and so on that fits. */
+export function roundLengthWithin(mostM: number, unit: DistanceUnit) {
+  const { name, metres } =
+    mostM < METRES_IN[unit] ? SHORT_UNITS[unit] : { name: unit, metres: METRES_IN[unit] };
+  const decade = 10 ** Math.floor(Math.log10(mostM / metres));
+  const length = decade * ([5, 2].find((step) => step * decade * metres <= mostM) ?? 1);
+  return { metres: length * metres, label: `${length} ${t(`walks.units.${name}`)}` };
+}

@@ -10,12 +10,36 @@ const METRES_PER_DEGREE = 111_320;
 /** Along the great circle, to the centimetre. */
 export const metresBetween = (from: Place, to: Place) => getDistance(from, to, 0.01);
 
+const wrapped = (degreesEast: number) => ((degreesEast + 540) % 360) - 180;
+const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
+
+export const metresPerDegree = ({ lat }: Place) => ({
+  east: METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180),
+  north: METRES_PER_DEGREE,
+});
+
 /** Metres east and north of `origin`. The ground is flat enough over a walk, and the date line is no edge. */
 export function offsetFrom(origin: Place, { lat, lng }: Place) {
-  const degreesEast = ((lng - origin.lng + 540) % 360) - 180;
+  const { east, north } = metresPerDegree(origin);
+  return { east: wrapped(lng - origin.lng) * east, north: (lat - origin.lat) * north };
+}
+
+export function centreOf(places: Place[], middle = mean): Place {
+  const origin = places[0]?.lng ?? 0;
   return {
-    east: degreesEast * METRES_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
-    north: (lat - origin.lat) * METRES_PER_DEGREE,
+    lat: middle(places.map(({ lat }) => lat)),
+    lng: wrapped(origin + middle(places.map(({ lng }) => wrapped(lng - origin)))),
+  };
+}
+
+/** The box around some places, at least `leastM` each way. */
+export function boundsOf(places: Place[], leastM: number) {
+  const centre = centreOf(places, (values) => (Math.min(...values) + Math.max(...values)) / 2);
+  const offsets = places.map((place) => offsetFrom(centre, place));
+  return {
+    centre,
+    widthM: Math.max(leastM, ...offsets.map(({ east }) => 2 * east)),
+    heightM: Math.max(leastM, ...offsets.map(({ north }) => 2 * north)),
   };
 }
 

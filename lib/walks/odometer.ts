@@ -1,4 +1,4 @@
-import { metresBetween, offsetFrom, type Place } from './geometry';
+import { centreOf, metresBetween, type Place } from './geometry';
 import { Trail } from './route';
 
 export interface Fix extends Place {
@@ -11,7 +11,7 @@ export const WORST_ACCURACY_M = 30;
 const ASSUMED_ACCURACY_M = 8;
 const TOP_SPEED_MPS = 25 / 3.6;
 /** The most fixes that a position can set against others that agree on somewhere else. */
-const MOST_SUPPORT = 4;
+const MOST_SUPPORT = 10;
 const SMOOTHING_MS = 4500;
 const SHORTEST_STEP_M = 5;
 /** Slower than this, a step may be the signal drifting. */
@@ -53,9 +53,15 @@ export class Odometer {
     return this.recent.at(-1);
   }
 
-  add(fix: Fix) {
-    if (!isSharp(fix) || fix.t <= this.latestT) return;
+  /** False for a fix that changes nothing, because it is rough, repeated or out of order. */
+  add(fix: Fix): boolean {
+    if (!isSharp(fix) || fix.t <= this.latestT) return false;
+    this.weigh(fix);
     this.latestT = fix.t;
+    return true;
+  }
+
+  private weigh(fix: Fix) {
     const last = this.position;
     if (!last) return this.follow(fix);
 
@@ -73,6 +79,7 @@ export class Odometer {
   lift() {
     if (this.tip) this.count(this.tip);
     this.anchor = undefined;
+    this.latestT = -Infinity;
     this.recent = [];
     this.doubtful = [];
     this.support = 0;
@@ -85,7 +92,7 @@ export class Odometer {
     this.support++;
     const anchor = (this.anchor ??= fix);
     const from = this.doubtful.at(-1) ?? anchor;
-    const here = middleOf(this.recent, fix);
+    const here = { ...fix, ...centreOf(this.recent), t: (fix.t + (this.recent[0] ?? fix).t) / 2 };
     const stepM = Math.max(SHORTEST_STEP_M, fix.accuracyM ?? ASSUMED_ACCURACY_M);
 
     if (here.t > from.t && metresBetween(from, here) >= stepM) {
@@ -108,16 +115,4 @@ export class Odometer {
     this.anchor = step;
     this.tip = undefined;
   }
-}
-
-/** The fix nearest the centre of them all, which steadies a noisy signal without inventing a place. */
-function middleOf(fixes: Fix[], newest: Fix) {
-  if (fixes.length < 3) return newest;
-  const spreads = fixes.map((fix) =>
-    fixes.reduce((sum, other) => {
-      const { east, north } = offsetFrom(fix, other);
-      return sum + east ** 2 + north ** 2;
-    }, 0),
-  );
-  return fixes[spreads.indexOf(Math.min(...spreads))] ?? newest;
 }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { t } from '@/i18n';
 import { DIARY_MOODS } from '../diary/entry';
 import { Odometer } from './odometer';
 import { decodeRoute, encodeRoute } from './route';
 
-export const MARKER_LABEL_MAX = 40;
+const MARKER_LABEL_MAX = 40;
 export const SHORTEST_WALK_S = 60;
 const SHORTEST_PACED_M = 50;
 const POLYLINE_MAX = 50_000;
@@ -56,7 +57,10 @@ export const markerSchema = z.object({
   id,
   walkId: id,
   ...place,
-  label: z.string().max(MARKER_LABEL_MAX),
+  label: z
+    .string()
+    .trim()
+    .max(MARKER_LABEL_MAX, t('common.tooLong', { max: MARKER_LABEL_MAX })),
   createdAt: moment,
 });
 export type Marker = z.infer<typeof markerSchema>;
@@ -77,8 +81,8 @@ export function pausedAt(walk: Walk, at: number): Walk {
 }
 
 /** The last moment at which an active walk is known to have been going on. */
-export const lastSeenAt = (walk: Walk, points: Pick<WalkPoint, 't'>[]) =>
-  points.reduce((latest, { t }) => Math.max(latest, t), walk.resumedAt ?? walk.startedAt);
+export const lastSeenAt = (walk: Walk, points: WalkPoint[]) =>
+  points.reduce((latest, point) => Math.max(latest, point.t), walk.resumedAt ?? walk.startedAt);
 
 export function retrace(points: WalkPoint[]): Odometer {
   const odometer = new Odometer();

@@ -1,0 +1,1 @@
+export { LiveWalkScreen as default } from '@/components/walks/LiveWalkScreen';

@@ -1,0 +1,1 @@
+export { WalkSummaryScreen as default } from '@/components/walks/WalkSummaryScreen';
