@@ -1,5 +1,6 @@
 // Every check, or those named: npm test -- lint types
 import { globSync } from 'node:fs';
+import { checkDatabase } from '../checks/database';
 import { checkLlama } from '../checks/llama';
 import { checkRelease } from '../checks/release';
 import { main, onPath, run } from '../launcher/process';
@@ -41,6 +42,7 @@ const CHECKS: Record<string, Check> = {
       );
     },
   },
+  database: { run: checkDatabase, skip: noSupabase },
   e2e: { run: () => runJourneys([]), skip: noSupabase },
   llama: {
     run: checkLlama,

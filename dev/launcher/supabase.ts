@@ -1,5 +1,7 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFileSync, spawnSync, type StdioOptions } from 'node:child_process';
+import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { signedInClient, TEST_LOGIN } from '../logins';
 import { type Env, onPath } from './process';
 
 export interface Backend {
@@ -12,8 +14,20 @@ const FIRST_LOAD_MS = 180_000;
 /** SUPABASE_ARGS is added to every call, for example to choose another working folder or port. */
 const withOwnArgs = (args: string[]) => [...args, ...(process.env.SUPABASE_ARGS?.split(' ') ?? [])];
 
-export function supabaseCommand(args: string[], env: Env = {}): string {
-  return execFileSync('supabase', withOwnArgs(args), { env: { ...process.env, ...env }, encoding: 'utf8' });
+export function supabaseCommand(args: string[], env: Env = {}, stdio?: StdioOptions): string {
+  return execFileSync('supabase', withOwnArgs(args), {
+    env: { ...process.env, ...env },
+    encoding: 'utf8',
+    stdio,
+  });
+}
+
+/** Without psql on this computer, it uses the one in the official CLI's database container. */
+export function runSql(databaseUrl: string, input: string) {
+  const [command, ...args]: [string, ...string[]] = onPath('psql')
+    ? ['psql', '--dbname', databaseUrl]
+    : ['docker', 'exec', '-i', 'supabase_db_pawlance', 'psql', '-U', 'postgres'];
+  execFileSync(command, [...args, '--no-psqlrc', '--set', 'ON_ERROR_STOP=1'], { input });
 }
 
 /** The official CLI runs functions in Docker, where this computer's loopback has another name. */
@@ -36,7 +50,7 @@ async function functionsLoaded(backend: Backend) {
   throw new Error('The functions did not load. `supabase status` names their log.');
 }
 
-/** Starts the `supabase` on PATH with these function secrets, and stops it on exit. */
+/** Starts the `supabase` on PATH with these function secrets, the fake store and a test login. Stops it on exit. */
 export async function startLocalSupabase(secrets: Env) {
   if (!onPath('supabase'))
     throw new Error('This needs the Supabase CLI: https://supabase.com/docs/guides/cli');
@@ -44,10 +58,14 @@ export async function startLocalSupabase(secrets: Env) {
   // One that is already running would keep its old secrets.
   supabaseCommand(['stop']);
   supabaseCommand(['start'], asSeenByFunctions(secrets));
-  const status: Record<'API_URL' | 'ANON_KEY' | 'DB_URL', string> = JSON.parse(
+  const status: Record<'API_URL' | 'ANON_KEY' | 'DB_URL' | 'MAILPIT_URL', string> = JSON.parse(
     supabaseCommand(['status', '-o', 'json']),
   );
-  const backend = { url: status.API_URL, key: status.ANON_KEY, databaseUrl: status.DB_URL };
+  const mailbox = /sent mail.*: (.+)/.exec(supabaseCommand(['status']))?.[1] ?? status.MAILPIT_URL;
+  const backend = { url: status.API_URL, key: status.ANON_KEY, databaseUrl: status.DB_URL, mailbox };
+  runSql(backend.databaseUrl, readFileSync('dev/stand-ins/billing/fake-store.sql', 'utf8'));
   await functionsLoaded(backend);
+  await signedInClient(backend, TEST_LOGIN);
+  console.log(`Test login  ${TEST_LOGIN.email}, password ${TEST_LOGIN.password}\nMailed codes  ${mailbox}`);
   return backend;
 }

@@ -2,17 +2,16 @@ import { FunctionsHttpError } from '@supabase/supabase-js';
 import type { z } from 'zod';
 import { REQUEST_TIMEOUT_MS } from '@/constants/limits';
 import { errorReplySchema } from '@shared/contracts/errors';
-import { isOffline } from '../device/network';
-import { Failure, kindOfFailure } from '../failure';
+import { Failure } from '../failure';
 import { loadSettings } from '../settings/storage';
 import { supabase } from './client';
 import { withDeadline } from './deadline';
+import { noConnection, withSession } from './session';
 
 type FunctionName = 'analyze-body' | 'analyze-bark' | 'chat' | 'insight';
 
 async function explain(error: unknown): Promise<Failure> {
-  if (!(error instanceof FunctionsHttpError))
-    return new Failure((await isOffline()) ? 'offline' : 'unreachable');
+  if (!(error instanceof FunctionsHttpError)) return noConnection();
   const response: Response = error.context;
   const reply = errorReplySchema.safeParse(await response.json().catch(() => null));
   return new Failure(reply.data?.error.code ?? 'server_error');
@@ -35,13 +34,7 @@ export async function callFunction<Reply>(
 
   const data = await withDeadline(
     REQUEST_TIMEOUT_MS,
-    (signal) =>
-      invoke(name, body, signal).catch(async (error: unknown) => {
-        if (kindOfFailure(error) !== 'bad_token') throw error;
-        // The session has gone stale, so carry on signed out.
-        await supabase().auth.signOut({ scope: 'local' });
-        return invoke(name, body, signal);
-      }),
+    (signal) => withSession(() => invoke(name, body, signal)),
     cancel,
   );
 
