@@ -15,7 +15,7 @@ const MAIL_WAIT_MS = 15_000;
 
 export const TEST_LOGIN = { email: 'owner@pawlance.test', password: 'walkies-at-seven' };
 
-export const newLogin = () => ({ ...TEST_LOGIN, email: `${randomUUID().slice(0, 8)}.${TEST_LOGIN.email}` });
+export const newLogin = () => ({ ...TEST_LOGIN, email: `${randomUUID().slice(0, 8)}_${TEST_LOGIN.email}` });
 
 async function newestMail(mailbox: string, email: string) {
   if (mailbox.startsWith('http')) return (await fetch(`${mailbox}/view/latest.txt?query=to:${email}`)).text();

@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { globSync, readFileSync, statSync } from 'node:fs';
 import { exportApp } from '../launcher/expo';
+import { TEST_LOGIN } from '../logins';
 
 const BYTECODE_MAX_BYTES = 6_500_000;
 const DEMO_BACKEND = { url: 'http://127.0.0.1:1', key: 'key-of-the-demo-build' };
+const SERVER_SECRETS = ['AI_API_KEY', 'SUPABASE_SECRET_KEY', 'SUPABASE_SERVICE_ROLE_KEY', 'SMTP_PASSWORD'];
+const PLANTED_SECRET = 'secret-of-the-release-check';
+/** A Supabase secret key, a signed token, a model vendor's key or a private key. */
+const SECRET_SHAPES =
+  /sb_secret_[\w-]{20}|eyJ[\w-]{10,}\.eyJ[\w-]{10,}\.|\bsk-[\w-]{20}|BEGIN [A-Z ]*PRIVATE KEY/;
+const FAKE_STORE = 'fake_store_record';
 
 const bundlesIn = (folder: string) => globSync(`${folder}/_expo/static/js/*/*.{js,hbc}`);
 const holds = (folder: string, text: string) =>
@@ -12,6 +19,28 @@ const holds = (folder: string, text: string) =>
 const mapsIn = (folder: string) => globSync(`${folder}/_expo/static/js/*/*.map`);
 const devSourcesIn = (folder: string) =>
   mapsIn(folder).flatMap((file) => readFileSync(file, 'utf8').match(/"\/dev\/[^"]+\.\w+"/g) ?? []);
+
+/** Bytecode runs its strings together, so the phones' own sources are read from their maps. */
+function readableCodeIn(folder: string): string[] {
+  const ownSources = mapsIn(folder).flatMap((file) => {
+    const map: Record<'sources' | 'sourcesContent', string[]> = JSON.parse(readFileSync(file, 'utf8'));
+    return map.sourcesContent.filter((_, index) => !map.sources[index]?.includes('node_modules'));
+  });
+  const scripts = bundlesIn(folder).filter((file) => file.endsWith('.js'));
+  return [...ownSources, ...scripts.map((file) => readFileSync(file, 'utf8'))];
+}
+
+function assertNothingPrivateIn(release: string) {
+  for (const text of [FAKE_STORE, TEST_LOGIN.email, TEST_LOGIN.password, PLANTED_SECRET])
+    assert(!holds(release, text), `A release bundle holds "${text}".`);
+  assert(
+    !readableCodeIn(release).some((code) => SECRET_SHAPES.test(code)),
+    'A release bundle holds a key or a token.',
+  );
+  // `supabase db diff` would copy it from a local database.
+  for (const file of globSync('supabase/{migrations/*,*}.sql'))
+    assert(!readFileSync(file).includes(FAKE_STORE), `${file} holds the fake store.`);
+}
 
 /** Exports all three platforms straight after a demo build, with Metro's cache still warm from it. */
 export async function checkRelease() {
@@ -22,11 +51,13 @@ export async function checkRelease() {
     '--source-maps',
   ]);
   assert(
-    devSourcesIn(demo).length > 0 && holds(demo, DEMO_BACKEND.key),
+    devSourcesIn(demo).length > 0 && holds(demo, DEMO_BACKEND.key) && holds(demo, FAKE_STORE),
     'The demo build lacks what this check looks for.',
   );
 
+  for (const name of SERVER_SECRETS) process.env[name] = PLANTED_SECRET;
   const release = await exportApp('release', {}, ['--source-maps']);
+  assertNothingPrivateIn(release);
   assert.deepEqual(devSourcesIn(release), [], 'A release bundle holds files from dev/.');
   assert(!holds(release, DEMO_BACKEND.key), 'A release bundle holds the settings of the build before it.');
 

@@ -75,10 +75,16 @@ export const signInBy: Record<Method, (credentials: Credentials) => Promise<Chal
   reset: ({ email }) => sendCode(email, 'reset'),
 };
 
+let acceptedCode: string | undefined;
+
 export async function verifyCode({ email, purpose }: Challenge, token: string) {
-  // A try that timed out may have used the code up and succeeded.
-  if ((await loadAccount()) === email) return;
-  await ask((auth) => auth.verifyOtp({ email, token, type: purpose === 'reset' ? 'recovery' : 'email' }));
+  // A try that timed out may still have succeeded, and used the code up.
+  if (token === acceptedCode && (await loadAccount()) === email) return;
+  await ask(async (auth) => {
+    const reply = await auth.verifyOtp({ email, token, type: purpose === 'reset' ? 'recovery' : 'email' });
+    if (!reply.error) acceptedCode = token;
+    return reply;
+  });
 }
 
 /** Choosing the old password again is no error: it is the password now. */
