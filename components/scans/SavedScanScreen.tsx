@@ -5,7 +5,9 @@ import { goBack } from '@/hooks/navigation';
 import { useActiveDog, useDogs } from '@/hooks/useDogs';
 import { useSavedScan } from '@/hooks/useSavedScan';
 import { t } from '@/i18n';
+import { barkCuesSchema } from '@/lib/scans/bark';
 import { bodyCuesSchema } from '@/lib/scans/body';
+import { BarkReport } from '../bark/BarkReport';
 import { AskAboutScan } from '../chat/AskAboutScan';
 import { BodyReport } from '../scanner/BodyReport';
 import { MissingScreen } from '../shell/MissingScreen';
@@ -42,7 +44,11 @@ export function SavedScanScreen() {
       action={<IconButton icon={Trash} label={t('scans.delete')} onPress={remove.run} />}
     >
       <Text variant="supporting">{about.filter(Boolean).join(' · ')}</Text>
-      <BodyReport finding={{ ...scan, cues: bodyCuesSchema.parse(scan.cues) }} name={dog.name} />
+      {scan.kind === 'bark' ? (
+        <BarkReport finding={{ ...scan, cues: barkCuesSchema.parse(scan.cues) }} dog={dog} />
+      ) : (
+        <BodyReport finding={{ ...scan, cues: bodyCuesSchema.parse(scan.cues) }} name={dog.name} />
+      )}
       <Comparison scan={scan} earlier={earlier} name={dog.name} />
       <AskAboutScan finding={scan} dogId={dog.id} />
       <Disclaimer source={scan.source} />

@@ -1,3 +1,75 @@
-export const bark = { section: 'Bark' };
+export const bark = {
+  section: 'Bark',
+  microphone: {
+    allow: 'Allow microphone',
+    undetermined: {
+      title: 'Hear what is in a bark',
+      message: 'Pawlance measures pitch, tone and rhythm. The recording never leaves this phone.',
+    },
+    denied: {
+      title: 'The microphone is not allowed',
+      message: 'Pawlance needs it to measure a bark. Turn it on in Settings.',
+    },
+  },
+  hint: 'Hold the microphone button while {{name}} barks',
+  listening: 'Listening',
+  hold: 'Hold to record',
+  start: 'Start recording',
+  startShort: 'Start',
+  stop: 'Stop recording',
+  stopShort: 'Stop',
+  limit: 'of {{seconds}} s',
+  play: 'Play the recording',
+  stopPlaying: 'Stop playing',
+  steps: { measure: 'Measuring the sound on this phone', read: 'Reading the measurements' },
+  waitingTip: 'Only these numbers are sent, with the situation if you chose one. The recording stays here.',
+  kept: 'Your recording is kept until you leave this screen.',
+  withoutAi: 'Read without AI',
+  fromSound: 'From the sound alone',
+  fromBoth: 'Sound and situation',
+  measures: {
+    pitch: { label: 'Pitch', unit: ' Hz' },
+    loudness: { label: 'Loudness', unit: ' dB' },
+    duration: { label: 'Duration', unit: ' s' },
+    count: { label: 'Barks', unit: ' heard' },
+    gap: { label: 'Gap', unit: ' s' },
+    tonality: { label: 'Tonality', unit: '%' },
+  },
+  words: {
+    unvoiced: 'No voice',
+    deep: 'Very deep',
+    low: 'Low',
+    middle: 'Middle',
+    high: 'High',
+    faint: 'Faint',
+    moderate: 'Moderate',
+    loud: 'Loud',
+    recorded: 'Recorded',
+    short: 'Short',
+    long: 'Drawn out',
+    single: 'No repeat',
+    fast: 'Fast',
+    steady: 'Steady',
+    spaced: 'Spaced out',
+    harsh: 'Harsh',
+    rough: 'A little rough',
+    clear: 'Clear',
+    pure: 'Almost pure',
+  },
+  growl: {
+    title: 'This may be a growl',
+    message: 'Unless it is plainly play, give {{name}} space and keep children back.',
+  },
+  why: 'Why this reading',
+  doubt:
+    'Sound says less than the body does, so confidence stops at {{percent}}%. Small dogs sound higher whatever they feel, and a person or a toy can be taken for a dog.',
+};
 
-export const barkFailures = {};
+export const barkFailures = {
+  bark_too_short: { title: 'Too short', advice: 'Hold the button for at least a second. Nothing was sent.' },
+  bark_not_heard: { title: 'No bark heard', advice: 'Move a little closer and try again. Nothing was sent.' },
+  microphone: {
+    title: 'The microphone did not start',
+    advice: 'Check that there is one, and that no call or other app is using it.',
+  },
+};

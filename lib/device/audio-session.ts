@@ -1,16 +1,17 @@
 // The only module that sets the phone's audio mode.
 import { type AudioMode, setAudioModeAsync } from 'expo-audio';
 
-type Use = 'recording' | 'whistle' | 'click' | 'calming';
+type Use = 'recording' | 'playback' | 'whistle' | 'click' | 'calming';
 
 const holders = new Set<{ use: Use; interrupt?: () => void }>();
 let applied: Promise<void> = Promise.resolve();
 
+const inUse = (wanted: Use) => [...holders].some(({ use }) => use === wanted);
+
 // Every field is always given: iOS resets any that is left out.
 function currentMode(): AudioMode {
-  const uses = [...holders].map(({ use }) => use);
-  const recording = uses.includes('recording');
-  const calming = uses.includes('calming');
+  const recording = inUse('recording');
+  const calming = inUse('calming');
   return {
     playsInSilentMode: true,
     allowsRecording: recording,
@@ -21,7 +22,13 @@ function currentMode(): AudioMode {
   };
 }
 
-const apply = () => (applied = applied.catch(() => {}).then(() => setAudioModeAsync(currentMode())));
+const apply = (changes?: Partial<AudioMode>) =>
+  (applied = applied.catch(() => {}).then(() => setAudioModeAsync({ ...currentMode(), ...changes })));
+
+/** On iOS a change of mode would take the session from an open microphone, so it waits for the recording's end. */
+async function applyFor(use: Use) {
+  if (use === 'recording' || !inUse('recording')) await apply();
+}
 
 /**
  * Readies the audio session for one use, and returns the way to give it back. Sounds may overlap,
@@ -31,11 +38,14 @@ export async function claimAudio(use: Use, interrupt?: () => void): Promise<() =
   if (use === 'recording') for (const other of [...holders]) other.interrupt?.();
   const holder = { use, interrupt };
   holders.add(holder);
-  await apply().catch((error: unknown) => {
+  await applyFor(use).catch((error: unknown) => {
     holders.delete(holder);
     throw error;
   });
   return async () => {
-    if (holders.delete(holder)) await apply();
+    if (!holders.delete(holder)) return;
+    // A recording leaves iOS in its quiet measurement mode, which expo-audio ends only for `doNotMix`.
+    if (use === 'recording') await apply({ interruptionMode: 'doNotMix' });
+    await applyFor(use);
   };
 }

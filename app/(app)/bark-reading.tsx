@@ -1,0 +1,1 @@
+export { BarkReadingScreen as default } from '@/components/bark/BarkReadingScreen';

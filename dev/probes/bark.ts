@@ -1,0 +1,7 @@
+import { measureBark } from '@/lib/bark/measure';
+import { readWav } from '../sound/wav-file';
+
+export function probe({ wav }: { wav: string }) {
+  const heard = measureBark(readWav(wav));
+  return typeof heard === 'string' ? { pitchHz: null, rejected: heard } : heard.measures;
+}

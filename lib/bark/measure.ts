@@ -1,0 +1,29 @@
+import { BARK_MS, type Measures } from '@shared/contracts/bark';
+import { barsOf, durationOf, levelsOf, type Sound } from './levels';
+import { rhythmOf } from './rhythm';
+import { voiceOf } from './voice';
+
+const SILENCE_DB = -50;
+export const WAVEFORM_BARS = 50;
+
+export interface Recording {
+  sound: Sound;
+  measures: Measures;
+  outline: number[];
+}
+
+/** Why a recording is not worth sending. */
+type Rejection = 'bark_too_short' | 'bark_not_heard';
+
+export function measureBark(sound: Sound): Recording | Rejection {
+  const durationMs = Math.floor(durationOf(sound));
+  if (durationMs < BARK_MS.shortest) return 'bark_too_short';
+  const levels = levelsOf(sound);
+  const loudness = Math.floor(Math.max(...levels));
+  if (loudness < SILENCE_DB) return 'bark_not_heard';
+  return {
+    sound,
+    measures: { durationMs, loudness, ...voiceOf(sound, levels), ...rhythmOf(levels) },
+    outline: barsOf(levels, WAVEFORM_BARS),
+  };
+}

@@ -1,0 +1,3 @@
+import { analyzeBark } from './handler.ts';
+
+Deno.serve(analyzeBark);
