@@ -70,7 +70,7 @@ export function useBarkRecorder(onRecorded: (recording: Recording) => void) {
     }
   }
 
-  return { ...live, access, problem, start, stop: () => current.current?.stop.abort() };
+  return { ...live, access, problem, start: () => void start(), stop: () => current.current?.stop.abort() };
 }
 
 export type BarkRecorder = ReturnType<typeof useBarkRecorder>;

@@ -7,6 +7,7 @@ import type { BarkRecorder } from '@/hooks/useBarkRecorder';
 import { t } from '@/i18n';
 import { BARK_MS } from '@shared/contracts/bark';
 import { Icon } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -51,13 +52,11 @@ export function RecordControls({
       >
         <Icon icon={Mic} color={colors.white} size={30} />
       </Touchable>
-      <Column grow style={styles.side}>
-        <Touchable label={toggleLabel} onPress={toggle} style={styles.toggle}>
-          <Icon icon={listening ? Square : CircleDot} />
-          <Text variant="caption" tone="violet" maxFontSizeMultiplier={1.4}>
-            {t(listening ? 'bark.stopShort' : 'bark.startShort')}
-          </Text>
-        </Touchable>
+      <Column grow gap="xs" style={styles.side}>
+        <IconButton icon={listening ? Square : CircleDot} label={toggleLabel} onPress={toggle} />
+        <Text variant="caption" centred maxFontSizeMultiplier={1.4}>
+          {t(listening ? 'bark.tapToStop' : 'bark.tapToStart')}
+        </Text>
       </Column>
     </Row>
   );
@@ -75,12 +74,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.violetFill,
   },
   held: { borderWidth: 4, borderColor: tones.teal.text, backgroundColor: colors.violetPressed },
-  toggle: {
-    minWidth: 64,
-    alignItems: 'center',
-    gap: 2,
-    padding: space.sm,
-    borderRadius: radii.iconButton,
-    backgroundColor: colors.panel,
-  },
 });

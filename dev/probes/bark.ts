@@ -1,5 +1,5 @@
 import { measureBark } from '@/lib/bark/measure';
-import { readWav } from '../sound/wav-file';
+import { readWav } from '../bark/wav-file';
 
 export function probe({ wav }: { wav: string }) {
   const heard = measureBark(readWav(wav));

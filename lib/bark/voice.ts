@@ -13,8 +13,8 @@ const LEAST_RATE = 7_000;
 const OCTAVE_BONUS = 0.07;
 /** How closely a frame must repeat to be voiced, and the share of frames that must do so. */
 const VOICED = { clarity: 0.5, share: 0.25 };
-/** A low sound that never rises this far over its background is a hum, wind or a murmur. */
-const DRONE = { belowHz: 280, riseDb: 20 };
+/** A sound that never rises this far is background (hum, wind, a murmur) unless it is high and tonal, as a howl is. */
+const STANDS_OUT = { riseDb: 20, pitchHz: 280, tonality: 0.55 };
 
 const correlator = Autocorrelator.forFloat64Array(FRAME);
 const TAPER = Float64Array.from({ length: FRAME }, (_, at) => Math.sin((Math.PI * (at + 0.5)) / FRAME));
@@ -77,9 +77,8 @@ export function voiceOf({ samples, sampleRate }: Sound, levels: number[]) {
   });
   const voiced = frames.filter(({ clarity }) => clarity >= VOICED.clarity);
   const pitchHz = Math.round(median(voiced.map(({ hz }) => hz)) ?? 0);
-  const drones = pitchHz < DRONE.belowHz && rise < DRONE.riseDb;
-  return {
-    pitchHz: drones || voiced.length < VOICED.share * count ? null : pitchHz,
-    tonality: median(frames.map(({ clarity }) => Math.round(100 * clarity) / 100)) ?? 0,
-  };
+  const tonality = Math.round(100 * (median(frames.map(({ clarity }) => clarity)) ?? 0)) / 100;
+  const standsOut =
+    rise >= STANDS_OUT.riseDb || (pitchHz >= STANDS_OUT.pitchHz && tonality >= STANDS_OUT.tonality);
+  return { pitchHz: standsOut && voiced.length >= VOICED.share * count ? pitchHz : null, tonality };
 }

@@ -16,7 +16,7 @@ const WEIGHTS: Record<Trait | Situation, Partial<Record<BarkCategory, number>>> 
   rough: { alert: 1, playful: 0.5 },
   clear: { playful: 1, attention: 1, anxious: 0.5 },
   pure: { anxious: 2, attention: 1 },
-  long: { anxious: 3 },
+  long: { anxious: 3, alert: -2 },
   single: { alert: 0.5, attention: 0.5 },
   fast: { alert: 2, playful: 0.5 },
   steady: { playful: 0.5, attention: 0.5, alert: 0.5 },
