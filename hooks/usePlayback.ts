@@ -20,6 +20,6 @@ export function usePlayback(sound: Sound) {
   return {
     playing: busy,
     share: playedMs / durationOf(sound),
-    toggle: () => (busy ? current.current?.abort() : run()),
+    toggle: () => (busy ? current.current?.abort() : void run()),
   };
 }

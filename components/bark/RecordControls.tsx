@@ -14,6 +14,8 @@ import { Touchable } from '../ui/Touchable';
 
 /** How far a finger may drift off the button while its owner watches the dog. */
 const DRIFT = 200;
+/** In a browser a press begins after 50 ms unless told otherwise, so a quick tap would go unanswered. */
+const AT_ONCE = { delayPressIn: 0 };
 
 export function RecordControls({
   recorder: { listening, elapsedMs, start, stop },
@@ -39,6 +41,7 @@ export function RecordControls({
       </Column>
       <Touchable
         label={t('bark.hold')}
+        {...AT_ONCE}
         onPressIn={start}
         onPressOut={stop}
         cancelable={false}

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { synthBarks } from '@/dev/bark/synth';
 import { readWav } from '@/dev/bark/wav-file';
 import { outsideCases, outsideFile } from '@/dev/outside-data';

@@ -32,7 +32,9 @@ function frameAround(samples: Float32Array, centre: number, factor: number): Flo
     frame[at] = sum;
     mean += sum / FRAME;
   }
-  for (let at = 0; at < FRAME; at++) frame[at] = ((frame[at] ?? 0) - mean) * (TAPER[at] ?? 0);
+  // Adding neighbours softens the top harmonics, whose peaks are too narrow to find at this rate.
+  for (let at = 0; at < FRAME; at++)
+    frame[at] = ((frame[at] ?? 0) + (frame[at + 1] ?? mean) - 2 * mean) * (TAPER[at] ?? 0);
   return frame;
 }
 
@@ -48,11 +50,12 @@ function pitchOf(frame: Float64Array, rate: number) {
     const after = (scale * (match[lag + 1] ?? 0)) / (TAPER_MATCH[lag + 1] ?? 1);
     turned ||= here < 0;
     if (turned && here > before && here >= after) {
-      // A parabola finds the top between two lags.
+      // A parabola finds the top between two lags. It falls short of a sharp one, so its lift scores twice.
       const shift = (before - after) / (2 * (before - 2 * here + after));
-      const clarity = Math.max(0, Math.min(1, here - ((before - after) * shift) / 4));
+      const lift = ((after - before) * shift) / 4;
+      const clarity = Math.max(0, Math.min(1, here + lift));
       const hz = rate / (lag + shift);
-      const score = clarity + OCTAVE_BONUS * Math.log2(hz);
+      const score = clarity + lift + OCTAVE_BONUS * Math.log2(hz);
       if (hz <= PITCH_HZ.highest && score > best.score) best = { hz, clarity, score };
     }
     before = here;

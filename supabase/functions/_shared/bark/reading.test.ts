@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { barkReplySchema } from '../contracts/bark.ts';
 import { CLEAR_CONFIDENCE, SITUATIONS } from '../contracts/result.ts';
 import { rankBark } from './ranking.ts';
