@@ -40,7 +40,7 @@ tour('bark', async ({ app, page, context, stop }) => {
   await stop('result');
   await app.press('Save to diary');
   await app.open('Log');
-  await app.press(/^Bark/);
+  await app.press(/^Bark.*Alert/);
   await app.text('Compared with before').scrollIntoViewIfNeeded();
   await stop('saved');
 });
@@ -54,7 +54,15 @@ tour('bark-doubt', async ({ app, context, stop }) => {
   await app.text('Unclear – try again').waitFor();
   await stop('no-voice');
   await app.press('Scan again');
-  await recordBark(app, { pitchHz: 130, lengthMs: 900, noise: 0.5 });
-  await app.text('This may be a growl').waitFor();
-  await stop('growl');
+  for (const [state, sound, sign] of [
+    ['unclear', { pitchHz: 800, gapMs: 400, noise: 0.67 }, /^Closest match/],
+    ['attention', { pitchHz: 600, gapMs: 700, noise: 0.5 }, 'Wants attention'],
+    ['growl', { pitchHz: 130, lengthMs: 900, noise: 0.6 }, 'This may be a growl'],
+  ]) {
+    await recordBark(app, sound);
+    await app.text(sign).waitFor();
+    await stop(state);
+    await app.press('Scan again');
+    await app.press('Discard');
+  }
 });

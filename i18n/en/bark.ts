@@ -11,7 +11,7 @@ export const bark = {
       message: 'Pawlance needs it to measure a bark. Turn it on in Settings.',
     },
   },
-  hint: 'Hold the microphone button while {{name}} barks',
+  hint: 'Hold the round button while {{name}} barks',
   listening: 'Listening',
   hold: 'Hold to record',
   start: 'Start recording',

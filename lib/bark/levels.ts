@@ -1,3 +1,5 @@
+import { quantile } from './quantile';
+
 /** Mono samples from -1 to 1. */
 export interface Sound {
   samples: Float32Array;
@@ -5,6 +7,8 @@ export interface Sound {
 }
 
 export const STEP_MS = 10;
+/** Anything this brief is a click, or a knock on the phone. */
+export const CLICK_MS = 30;
 const FLOOR_DB = -100;
 /** A level needs only a few thousand samples a second, and a phone has no JIT to read them all quickly. */
 const READ_RATE = 4_000;
@@ -31,6 +35,10 @@ export function levelsOf(sound: Sound): number[] {
     return power > 0 ? Math.max(FLOOR_DB, Math.min(0, 10 * Math.log10(power))) : FLOOR_DB;
   });
 }
+
+/** The highest level that is reached for longer than a click. */
+export const peakOf = (levels: number[]) =>
+  quantile(levels, 1 - (CLICK_MS / STEP_MS + 0.5) / levels.length) ?? FLOOR_DB;
 
 /** Waveform bars from 0 to 1, each as high as the loudest level under it. */
 export const barsOf = (levels: number[], bars: number) =>

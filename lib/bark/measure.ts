@@ -1,5 +1,5 @@
 import { BARK_MS, type Measures } from '@shared/contracts/bark';
-import { barsOf, durationOf, levelsOf, type Sound } from './levels';
+import { barsOf, durationOf, levelsOf, peakOf, type Sound } from './levels';
 import { rhythmOf } from './rhythm';
 import { voiceOf } from './voice';
 
@@ -19,11 +19,12 @@ export function measureBark(sound: Sound): Recording | Rejection {
   const durationMs = Math.floor(durationOf(sound));
   if (durationMs < BARK_MS.shortest) return 'bark_too_short';
   const levels = levelsOf(sound);
-  const loudness = Math.floor(Math.max(...levels));
-  if (loudness < SILENCE_DB) return 'bark_not_heard';
+  const loudness = Math.floor(peakOf(levels));
+  const rhythm = rhythmOf(levels);
+  if (loudness < SILENCE_DB || rhythm.count === 0) return 'bark_not_heard';
   return {
     sound,
-    measures: { durationMs, loudness, ...voiceOf(sound, levels), ...rhythmOf(levels) },
+    measures: { durationMs, loudness, ...voiceOf(sound, levels), ...rhythm },
     outline: barsOf(levels, WAVEFORM_BARS),
   };
 }

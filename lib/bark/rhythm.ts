@@ -1,4 +1,4 @@
-import { STEP_MS } from './levels';
+import { CLICK_MS, peakOf, STEP_MS } from './levels';
 import { median } from './quantile';
 
 /** Anything further under the peak is background. */
@@ -10,7 +10,7 @@ const SHORTEST_GAP_MS = 60;
 
 /** Where each bark starts and ends, in milliseconds. */
 function findBarks(levels: number[]) {
-  const quietest = Math.max(...levels) - HEARD_WITHIN_DB;
+  const quietest = peakOf(levels) - HEARD_WITHIN_DB;
   const barks: { start: number; end: number }[] = [];
   let open: (typeof barks)[number] | undefined;
   // The top of the open bark, or else the bottom of the quiet since the last.
@@ -26,7 +26,7 @@ function findBarks(levels: number[]) {
     turn = open ? Math.max(turn, level) : Math.min(turn, level);
     if (open) open.end = now + STEP_MS;
   });
-  return barks;
+  return barks.filter(({ start, end }) => end - start > CLICK_MS);
 }
 
 export function rhythmOf(levels: number[]) {

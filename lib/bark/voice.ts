@@ -1,10 +1,10 @@
 import { Autocorrelator } from 'pitchy';
-import { type Sound, STEP_MS } from './levels';
+import { peakOf, type Sound, STEP_MS } from './levels';
 import { median, quantile } from './quantile';
 
 const PITCH_HZ = { lowest: 75, highest: 2_500 };
 /** Only moments this close to the peak are the dog; the rest is echo and room. */
-const LOUD_WITHIN_DB = 15;
+const LOUD_WITHIN_DB = 13;
 /** With few, short, decimated frames, 15 s costs little more than 1 s. */
 const MOST_FRAMES = 48;
 const FRAME = 256;
@@ -66,7 +66,7 @@ function pitchOf(frame: Float64Array, rate: number) {
 
 /** The usual pitch and tonality of a sound's loud moments. The pitch is null when they hold no voice. */
 export function voiceOf({ samples, sampleRate }: Sound, levels: number[]) {
-  const peak = Math.max(...levels);
+  const peak = peakOf(levels);
   const rise = peak - (quantile(levels, 0.1) ?? peak);
   const quietest = peak - Math.min(LOUD_WITHIN_DB, rise / 2);
   const loud = levels.map((_, step) => step).filter((step) => (levels[step] ?? peak) >= quietest);

@@ -15,7 +15,7 @@ export const measuresSchema = z.object({
   loudness: z.number().min(-100).max(0),
   durationMs: z.number().min(BARK_MS.shortest).max(BARK_MS.longest),
   /** The number of separate barks. */
-  count: z.int().min(1).max(250),
+  count: z.int().min(1).max(200),
   /** The usual length of one bark. */
   lengthMs: z.number().positive().max(BARK_MS.longest),
   /** The usual quiet between two barks. Null for a single one. */
