@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { audio, resetAudio, setAudioModeAsync } from 'expo-audio';
 import { AppState } from 'react-native';
 import { synthBarks } from '@/dev/bark/synth';
 import { openApp } from '@/dev/jest/app';
-import { audio, resetAudio, setAudioModeAsync } from '@/dev/jest/expo-audio';
 import { addDog, rowsOf } from '@/dev/jest/records';
 import { callFunction } from '@/lib/backend/functions';
 import { dropCachedFile } from '@/lib/device/cache';
