@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { layoutFaults, withLargeText } from './layout';
 import { expect, test } from './test';
 
 export const LONG_NAME = 'Sir Bartholomew Wigglesworth of Pembroke';
@@ -17,6 +18,9 @@ async function picture(page, name) {
     await page.waitForTimeout(200);
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${size}/${name}.png` });
   }
+  await withLargeText(page, () =>
+    page.screenshot({ path: `${process.env.SCREENSHOTS}/large-text/${name}.png` }),
+  );
 }
 
 async function inspect(page, name) {
@@ -31,11 +35,13 @@ async function inspect(page, name) {
     )
     .toEqual([]);
   expect.soft(await page.locator('body').innerText(), name).not.toMatch(RAW_TEXT);
+  expect.soft(await layoutFaults(page), name).toEqual([]);
+  expect.soft(await withLargeText(page, () => layoutFaults(page)), `${name} with text at 200%`).toEqual([]);
 }
 
 /**
  * A walk through a feature's screens and states. At each `stop`, `npm test` checks accessibility
- * and `npm run screenshots` takes a picture at each size.
+ * and layout, and `npm run screenshots` takes a picture at each size.
  */
 export function tour(feature, walk) {
   test(`tour: ${feature}`, { tag: '@a11y' }, async ({ app, model, page, context }) => {
