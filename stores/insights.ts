@@ -1,5 +1,7 @@
 import { create } from 'zustand';
+import { t } from '@/i18n';
 import { generateInsight } from '@/lib/insights/generate';
+import { toast } from './feedback';
 
 /** Each dog's request. It is kept here so that it carries on while the owner looks at something else. */
 export const useInsightRequests = create<Record<string, { busy?: boolean; error?: unknown }>>(() => ({}));
@@ -9,6 +11,7 @@ export async function requestInsight(dogId: string) {
   useInsightRequests.setState({ [dogId]: { busy: true } });
   const error: unknown = await generateInsight(dogId).catch((failure: unknown) => failure);
   useInsightRequests.setState({ [dogId]: { error } });
+  if (!error) toast(t('insights.next.done'));
 }
 
 export const forgetInsightFailure = (dogId: string) =>

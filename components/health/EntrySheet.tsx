@@ -9,6 +9,7 @@ import { TextField } from '../ui/Field';
 import { Row } from '../ui/Layout';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { DueField, WhenFields } from './DateFields';
 import { RecentChoice, TypedField } from './EntryFields';
 
@@ -19,10 +20,19 @@ export function EntrySheet(open: OpenEntry) {
   const lastDose = recent.find(({ name }) => name && nameKey(name) === nameKey(form.values.name));
 
   const footer = (
-    <Row align="stretch">
-      {edited && <Button grow variant="dangerOutline" label={t('common.delete')} onPress={form.remove.run} />}
-      <Button grow label={t('common.save')} busy={form.busy} onPress={form.submit} />
-    </Row>
+    <>
+      {Object.keys(form.errors).length > 0 && (
+        <Text variant="caption" centred>
+          {t('health.errors.notSaved')}
+        </Text>
+      )}
+      <Row align="stretch">
+        {edited && (
+          <Button grow variant="dangerOutline" label={t('common.delete')} onPress={form.remove.run} />
+        )}
+        <Button grow label={t('common.save')} busy={form.busy} onPress={form.submit} />
+      </Row>
+    </>
   );
 
   return (

@@ -7,7 +7,7 @@ import { loggedDays, weightTrend } from '@/lib/health/trends';
 import { shortDate } from '@/lib/health/wording';
 import { useSettings } from '@/stores/settings';
 import { LineChart } from '../ui/charts/LineChart';
-import { PillChoice } from '../ui/Pill';
+import { Segmented } from '../ui/Segmented';
 import { ChartPanel, EmptyChart } from './ChartPanel';
 
 export function WeightPanel({ weights, onAdd }: { weights: DayValue[]; onAdd(type: HealthType): unknown }) {
@@ -27,7 +27,7 @@ export function WeightPanel({ weights, onAdd }: { weights: DayValue[]; onAdd(typ
       trend={weighed.length > 0 ? weightTrend(year, range, unit) : undefined}
     >
       {latest && (
-        <PillChoice
+        <Segmented
           label={t('health.charts.weightRange')}
           choices={WEIGHT_RANGES.map((value) => ({ value, label: t(`health.charts.ranges.last${value}`) }))}
           value={range}

@@ -14,10 +14,13 @@ export function InsightsPane() {
   const dog = useActiveDog();
   const history = useRecords(['mood-history', dog.id], () => moodHistory(dog.id));
   const { readiness, rows, loadMore } = useInsights(dog.id);
-  const header = history && readiness && (
+  const next = readiness && <NextInsight dogId={dog.id} {...readiness} />;
+  // During the wait this week's card comes first, so a new one appears where Generate was.
+  const waiting = Boolean(readiness?.nextOn);
+  const header = history && next && (
     <Column>
       <MoodPanel dog={dog} history={history} />
-      <NextInsight dogId={dog.id} {...readiness} />
+      {!waiting && next}
     </Column>
   );
   return (
@@ -27,7 +30,12 @@ export function InsightsPane() {
       initialNumToRender={2}
       onEndReached={loadMore}
       ListHeaderComponent={header ?? <Skeleton heights={[360, 170]} />}
-      renderItem={({ item }) => <InsightCard insight={item} />}
+      renderItem={({ item, index }) => (
+        <Column>
+          <InsightCard insight={item} />
+          {waiting && index === 0 && next}
+        </Column>
+      )}
     />
   );
 }

@@ -98,8 +98,9 @@ tour('insights', async ({ app, page, context, stop }) => {
   await stop('offline');
   await context.setOffline(false);
   await app.press('Retry');
-  await scrollTo(app.text(/^Anxious on 2 of 2 medication days/));
+  await scrollTo(app.text('AI analysis does not replace a veterinarian.'));
   await stop('card');
   await app.open('Home');
+  await scrollTo(app.button(/^Weekly insight Anxious on 2 of 2 medication days/));
   await stop('teaser');
 });

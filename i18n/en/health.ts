@@ -28,6 +28,7 @@ export const health = {
   justGiven: 'Last given just now',
   lastGiven: 'Last given {{ago}} ago',
   errors: {
+    notSaved: 'Not saved yet. Check what is marked in red.',
     missing: { food: 'Enter the food.', name: 'Enter its name.', dose: 'Enter the dose.' },
     number: {
       ml: 'Enter a number of millilitres, such as 250.',
@@ -55,7 +56,6 @@ export const health = {
   deleteMessage: 'It is removed from the history and the charts.',
   deleted: 'Entry deleted.',
   today: 'Today',
-  yesterday: 'Yesterday',
   days_one: '1 day',
   days_other: '{{count}} days',
   weeks: '{{weeks}} weeks',

@@ -1,9 +1,9 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
 import { t } from '@/i18n';
 import { clockTime, dayOf } from '../days';
+import { dayName } from '../diary/day-name';
 import { type WeightUnit, weightIn } from './amounts';
 import type { HealthEntry } from './entry';
 
@@ -11,13 +11,9 @@ const DAYS_PER_MONTH = 365.25 / 12;
 
 /** "13 Jan", with the year when it is not this one. */
 export const shortDate = (day: string) =>
-  format(parseISO(day), day.startsWith(String(new Date().getFullYear())) ? 'd MMM' : 'd MMM yyyy');
+  format(parseISO(day), day.startsWith(dayOf(Date.now()).slice(0, 4)) ? 'd MMM' : 'd MMM yyyy');
 
-export function describeMoment(at: number): string {
-  const ago = differenceInCalendarDays(Date.now(), at);
-  const day = ago === 0 ? t('health.today') : ago === 1 ? t('health.yesterday') : shortDate(dayOf(at));
-  return `${day}, ${clockTime(at)}`;
-}
+export const describeMoment = (at: number) => `${dayName(at, dayOf(Date.now()))}, ${clockTime(at)}`;
 
 export function describeEntry(entry: HealthEntry, unit: WeightUnit): string {
   const { food, grams, ml, name, dose, kg } = entry;

@@ -6,7 +6,7 @@ import { Icon } from '../Icon';
 import { Column, Row } from '../Layout';
 import { across, ChartFrame, LABELLED_DAYS } from './ChartFrame';
 
-const LANE = 30;
+const LANE = 26;
 
 interface Props {
   label: string;

@@ -1,10 +1,10 @@
 import type { Correlation, DayCounts } from '../contracts/insight.ts';
 import { LOGGED_MOODS, type LoggedMood } from './counts.ts';
 
-const DAYS_PER_SIDE = 2;
+export const DAYS_PER_SIDE = 2;
 export const DAYS_FOR_A_PATTERN = 2 * DAYS_PER_SIDE;
 /** How much larger a share of one side's days must have the mood. */
-const MIN_GAP = 0.5;
+const MIN_GAP = 0.65;
 const LONG_WALK_MINUTES = 30;
 /** Water totals closer than this ratio count as the same. */
 const WATER_STEP = 1.2;

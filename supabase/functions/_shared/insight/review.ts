@@ -1,6 +1,13 @@
 import type { Correlation, DayCounts } from '../contracts/insight.ts';
-import { type LoggedMood, sumOf, tallyMoods } from './counts.ts';
-import { capitalised, counted, DAYS_FOR_A_PATTERN, findPatterns, type Pattern } from './patterns.ts';
+import { LOGGED_MOODS, type LoggedMood, sumOf, tallyMoods } from './counts.ts';
+import {
+  capitalised,
+  counted,
+  DAYS_FOR_A_PATTERN,
+  DAYS_PER_SIDE,
+  findPatterns,
+  type Pattern,
+} from './patterns.ts';
 
 /** A mood on this many days of a week is worth acting on. */
 const RECURRING_DAYS = 3;
@@ -24,6 +31,20 @@ function describeWalks(week: DayCounts[]): string {
   const walks = sumOf(week, (day) => day.walks);
   const minutes = sumOf(week, (day) => day.walkMinutes);
   return walks ? `${counted(walks, 'walk')} came to ${counted(minutes, 'minute')}.` : 'No walk was logged.';
+}
+
+/** For a dog walked on nearly every day that has a mood, which leaves nothing to set those days against. */
+function usualWalkMood(week: DayCounts[]): Correlation[] {
+  const walked = week.filter((day) => day.walks && day.moods);
+  if (walked.length < DAYS_FOR_A_PATTERN || moodDays(week) - walked.length >= DAYS_PER_SIDE) return [];
+  return LOGGED_MOODS.map((mood) => ({ mood, days: daysWith(walked, (day) => day.moods?.[mood]) }))
+    .filter(({ days }) => days > walked.length / 2)
+    .sort((a, b) => b.days - a.days)
+    .slice(0, 1)
+    .map(({ mood, days }) => ({
+      topic: 'walk',
+      text: `${capitalised(mood)} on ${days} of ${walked.length} walk days, with too few other days to compare.`,
+    }));
 }
 
 function explainNoPattern(week: DayCounts[], comparable: boolean): string {
@@ -74,10 +95,10 @@ function suggest(week: DayCounts[], patterns: Pattern[]): string[] {
 /** A whole insight from rules alone. A model may reword the summary and suggestions, never the correlations. */
 export function reviewWeek(week: DayCounts[]) {
   const { patterns, comparable } = findPatterns(week);
-  const correlations: Correlation[] =
-    patterns.length > 0
-      ? patterns.map(({ topic, text }) => ({ topic, text }))
-      : [{ topic: 'none', text: explainNoPattern(week, comparable) }];
+  const correlations: Correlation[] = patterns.map(({ topic, text }) => ({ topic, text }));
+  if (!patterns.some(({ topic }) => topic === 'walk')) correlations.push(...usualWalkMood(week));
+  if (correlations.length === 0)
+    correlations.push({ topic: 'none', text: explainNoPattern(week, comparable) });
   return {
     summary: `${describeMoods(week)} ${describeWalks(week)}`,
     correlations,
