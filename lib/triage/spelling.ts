@@ -1,5 +1,5 @@
-import { DENIALS, NOT_HAPPENING } from './harmless';
-import { SIGNS } from './signs';
+import { ASKS_IN_GENERAL, NOT_HAPPENING } from './harmless';
+import { SIGNS, WARNINGS } from './signs';
 
 const list = (words: string) => words.match(/[a-z]+/g) ?? [];
 
@@ -23,12 +23,15 @@ const KEY_WORDS = list(`
 
 /** Real words that are one slip from a word of the rules. */
 const LOOKALIKES = `
-  beach breach breaching breeding blending blond bloom brood boat blot raising grades grates graves grazes
+  beach breach breaching breeding blending blond bloods bloom brood boat blot raising grades grates graves grazes
   snack shake sneak stake sake cooking chewer liked linked lacked tables would topic tonic prison
   parting painting planting pasting patting hearing heading healing heating reaching staining spraining
-  smelling selling spelling sizing forming grasping overeating overhearing meditation aspiring batter tired`;
+  smelling selling spelling sizing forming grasping overeating overhearing meditation aspiring batter tired
+  there lots form cast acts barley fats fist gaps odor spilt tied trial attached deterrent infested threat overdone`;
 
-const KNOWN = new Set(list([Object.values(SIGNS), DENIALS, NOT_HAPPENING, KEY_WORDS, LOOKALIKES].join()));
+const KNOWN = new Set(
+  list([Object.values(SIGNS), WARNINGS, ASKS_IN_GENERAL, NOT_HAPPENING, KEY_WORDS, LOOKALIKES].join()),
+);
 
 /** Whether at most `slips` added, dropped, changed or swapped letters turn one word into the other. */
 function within(slips: number, a: string, b: string): boolean {

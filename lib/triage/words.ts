@@ -8,11 +8,14 @@ const REWRITES: [RegExp, string][] = [
   [/&/g, ' and '],
   [/[.,;:!?\n]+/g, ' . '],
   [/[^a-z\d.]+/g, ' '],
-  [/\b(cannot|can not|can t|cnt|couldnt|could not|unable to|(not|isnt) able to|can no longer)\b/g, 'cant'],
+  [
+    /\b(cannot|can not|can t|cnt|couldnt|could not|unable to|(not|isnt|hasnt|wasnt)( been)? able to|can no longer)\b/g,
+    'cant',
+  ],
   [/\b(will not|won t|wouldnt|would not|refus(es|ing) to)\b/g, 'wont'],
   [/\b(is|are|was|has|have|had|does|did|do|ai)n ?t\b/g, 'not'],
   [/\b(hes|shes|she)\b/g, 'he'],
-  [/\b(but|because|and(?= (he|i|we|now|today|just)\b))\b/g, '.'],
+  [/\b(but|because|and(?= (he|i|we|now|today)\b))\b/g, '.'],
 ];
 
 /** Lower-case words with a space on each side, with contractions made alike and key words respelt. */
