@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
 import { useDiary } from '@/hooks/useDiary';
 import { useActiveDog } from '@/hooks/useDogs';
 import { t } from '@/i18n';
@@ -47,13 +48,15 @@ export function DiaryPane() {
         onEndReachedThreshold={2}
         ListHeaderComponent={
           <Column gap="sm">
-            <Button icon={NotebookPen} label={t('diary.note.add')} onPress={addNote} />
-            <PillChoice
-              label={t('diary.filter')}
-              choices={FILTERS.map((value) => ({ value, label: t(`diary.filters.${value}`) }))}
-              value={filter}
-              onChange={setFilter}
-            />
+            <Button variant="secondary" icon={NotebookPen} label={t('diary.note.add')} onPress={addNote} />
+            <View style={styles.filters}>
+              <PillChoice
+                label={t('diary.filter')}
+                choices={FILTERS.map((value) => ({ value, label: t(`diary.filters.${value}`) }))}
+                value={filter}
+                onChange={setFilter}
+              />
+            </View>
           </Column>
         }
         ListEmptyComponent={entries ? <NoEntries filter={filter} /> : <Skeleton heights={[136, 114, 136]} />}
@@ -82,7 +85,6 @@ function NoEntries({ filter }: { filter: Filter }) {
     <EmptyState title={t(`diary.empty.${filter}.title`)} message={t(`diary.empty.${filter}.message`)}>
       {filter !== 'note' && (
         <Button
-          variant="secondary"
           label={t(walks ? 'diary.goToWalks' : 'diary.tryScan')}
           onPress={() => router.navigate(walks ? '/log?section=walks' : '/translate?section=body')}
         />
@@ -90,3 +92,6 @@ function NoEntries({ filter }: { filter: Filter }) {
     </EmptyState>
   );
 }
+
+// With a little of the gutter, the four pills fit one line on the narrowest phones.
+const styles = StyleSheet.create({ filters: { marginRight: -space.sm } });

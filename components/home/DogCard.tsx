@@ -16,6 +16,7 @@ import { QuickActions } from './QuickActions';
 
 /** On a narrower screen, the level and the XP do not fit on one line beside the photo. */
 const ROOMY_WIDTH = 375;
+const SHORT_NAME = 14;
 
 export function DogCard({ dog }: { dog: Dog }) {
   const { width, fontScale } = useWindowDimensions();
@@ -35,7 +36,7 @@ export function DogCard({ dog }: { dog: Dog }) {
         </Touchable>
         <Column grow gap="sm">
           <Column gap="none">
-            <Text variant="title" role="heading" aria-level={2}>
+            <Text variant={dog.name.length > SHORT_NAME ? 'heading' : 'title'} role="heading" aria-level={2}>
               {dog.name}
             </Text>
             {about ? <Text variant="supporting">{about}</Text> : null}

@@ -9,7 +9,7 @@ export const diary = {
   kinds: { ...scans.kinds, note: 'Note', walk: 'Walk' },
   walked: '{{distance}} in {{duration}}',
   empty: {
-    all: { title: 'The diary is empty', message: 'Scans, walks and your own notes appear here.' },
+    all: { title: 'The diary is empty', message: 'Scans, walks and notes appear here.' },
     scan: { title: 'No scans yet', message: 'Each scan that you save appears here.' },
     note: { title: 'No notes yet', message: 'Write down what you notice, to see it change over time.' },
     walk: { title: 'No walks yet', message: 'Each finished walk appears here with its mood.' },
