@@ -26,7 +26,7 @@ export async function applyBackup({ records, settings }: Backup) {
 }
 
 /** Choose a file, see what it holds, then apply it. Nothing changes before `apply`. */
-export function useImport() {
+export function useImport(onImported?: () => void) {
   const [chosen, setChosen] = useState<{ preview?: Preview; refusal?: unknown }>({});
   const cancel = () => setChosen({});
 
@@ -42,6 +42,7 @@ export function useImport() {
   const apply = useAction(async (backup: Backup) => {
     await applyBackup(backup);
     cancel();
+    onImported?.();
   });
   return { ...chosen, choose, apply, cancel };
 }

@@ -10,8 +10,8 @@ import { BusyRow } from './BusyRow';
 import { ImportSheet } from './ImportSheet';
 
 /** The whole of importing, as a row of a `RowsPanel`. It needs no dog. */
-export function ImportRow() {
-  const { preview, refusal, choose, apply, cancel } = useImport();
+export function ImportRow({ onImported }: { onImported?: () => void }) {
+  const { preview, refusal, choose, apply, cancel } = useImport(onImported);
   return (
     <>
       <BusyRow

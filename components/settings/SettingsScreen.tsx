@@ -5,6 +5,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Weight from 'lucide-react-native/icons/weight';
+import { useReducer } from 'react';
 import { goBack } from '@/hooks/navigation';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
@@ -24,15 +25,13 @@ import { UnitRow } from './UnitRow';
 export function SettingsScreen() {
   const aiOn = useSettings((settings) => settings.aiOn);
   const switchAi = useAction((on: boolean) => changeSettings({ aiOn: on }));
+  // An import can change the reminder time, so that field then starts afresh.
+  const [imports, countImport] = useReducer((count: number) => count + 1, 0);
   return (
     <Screen title={t('settings.title')} onBack={goBack}>
       <Column gap="lg">
-        <Column gap="sm">
-          <PremiumSettings />
-        </Column>
-        <Column gap="sm">
-          <ReminderSettings />
-        </Column>
+        <PremiumSettings />
+        <ReminderSettings key={imports} />
         <Group label={t('settings.units')}>
           <UnitRow setting="distanceUnit" icon={Ruler} />
           <UnitRow setting="weightUnit" icon={Weight} />
@@ -60,7 +59,7 @@ export function SettingsScreen() {
         </Group>
         <Group label={t('backup.title')}>
           <ExportRow />
-          <ImportRow />
+          <ImportRow onImported={countImport} />
         </Group>
         <DeleteAllPanel />
         <Text variant="caption" centred>

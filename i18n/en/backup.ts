@@ -62,6 +62,10 @@ export const backupFailures = {
     title: 'That export has a damaged record',
     advice: 'Nothing was changed. Make a new export, or correct this part of the file:',
   },
+  not_erased: {
+    title: 'Your records were not deleted',
+    advice: 'Free a little space on the phone, then try again.',
+  },
   records_in_use: {
     title: 'Open in another tab',
     advice: 'Pawlance works in one tab at a time. Your records are safe. Close the other tab, then retry.',

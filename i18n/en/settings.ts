@@ -6,7 +6,7 @@ export const settings = {
   aiAndPrivacy: 'AI and privacy',
   ai: 'Use AI',
   aiOn: 'Scans, insights and chat go to a third-party AI model when you ask.',
-  aiOff: 'Photo and bark scans, new insights and chat are off. The rest still works.',
+  aiOff: 'Photo scans and chat replies are off. Barks and insights use rules on this phone.',
   version: 'Pawlance {{version}}',
   privacy: {
     title: 'Privacy',
@@ -24,20 +24,22 @@ export const settings = {
     },
     bark: {
       title: 'Bark',
-      message: 'Measurements such as pitch, loudness and length. Never the recording.',
+      message:
+        'Its pitch, loudness, length, rhythm and tone, and the situation if you choose one. Never the recording.',
     },
     insight: {
       title: 'Weekly insight',
-      message: 'A week’s counts and totals. Never notes, photos or routes.',
+      message:
+        'Seven days of totals for diary entries, moods, walks, meals, water, medication and vaccines. Never names, notes, photos or routes.',
     },
     chat: {
       title: 'Chat',
-      message: 'The last 20 messages of the conversation, and your dog’s profile without its photo.',
+      message: 'The last 20 messages of the conversation, with your dog’s name, breed, sex and age.',
     },
     route: {
       title: 'Where it goes',
       message:
-        'Through our server to a third-party AI model. Our server stores none of it. The server’s host sees your internet address, and the model’s provider has its own rules on what it keeps.',
+        'Through our server to a third-party AI model. Our server stores none of it. It sees your internet address, which its host may log, and your account if you are signed in. The model’s provider gets neither, and has its own rules on what it keeps.',
     },
     otherwise: 'Apart from AI',
     account: {

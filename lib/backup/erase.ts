@@ -1,4 +1,5 @@
 import { type Sql, write } from '../db';
+import { Failure } from '../failure';
 
 /** Every table of the schema, each after the ones it refers to. */
 export async function listTables(sql: Sql): Promise<string[]> {
@@ -12,4 +13,6 @@ export async function listTables(sql: Sql): Promise<string[]> {
 export const eraseRecords = () =>
   write(async (sql) => {
     for (const table of (await listTables(sql)).reverse()) await sql.run(`DELETE FROM ${table}`);
+  }).catch((error: unknown) => {
+    throw new Failure('not_erased', error);
   });

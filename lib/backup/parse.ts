@@ -64,8 +64,7 @@ function checkLinks(records: Records) {
   }
 }
 
-/** Its edit time is the walk's start, so the entry made at the walk's real end replaces it. */
-const entryFor = ({ id, dogId, mood, startedAt, endedAt }: CompletedWalk): Row<'diary_entries'> => ({
+const entryFor = ({ id, dogId, mood, endedAt }: CompletedWalk): Row<'diary_entries'> => ({
   id,
   dogId,
   type: 'walk',
@@ -73,7 +72,7 @@ const entryFor = ({ id, dogId, mood, startedAt, endedAt }: CompletedWalk): Row<'
   text: null,
   mood,
   createdAt: endedAt,
-  updatedAt: startedAt,
+  updatedAt: endedAt,
 });
 
 /** A walk or a clicker session that was under way arrives finished. A finished walk needs no points. */

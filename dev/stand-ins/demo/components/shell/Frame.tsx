@@ -5,6 +5,7 @@ import { Frame as RealFrame } from '@/components/shell/Frame';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, sizes, space, tones } from '@/constants/theme';
+import { LoadMonthButton } from '@/dev/demo/LoadMonthButton';
 
 /** Keeps a strip over every screen, so that no sample answer passes for a real one. */
 export function Frame({ children }: { children: ReactNode }) {
@@ -18,6 +19,7 @@ export function Frame({ children }: { children: ReactNode }) {
             <Text variant="capitals" tone="amber">
               Demo answers
             </Text>
+            <LoadMonthButton />
           </Row>
         </View>
       </RealFrame>
