@@ -1,4 +1,5 @@
 import { t } from '@/i18n';
+import { DogChip } from '../dogs/DogChip';
 import { SectionedScreen } from '../shell/SectionedScreen';
 import { CalmingPane } from '../train/CalmingPane';
 import { ClickerPane } from '../train/ClickerPane';
@@ -8,6 +9,7 @@ export function TrainScreen() {
   return (
     <SectionedScreen
       title={t('common.tabs.train')}
+      action={<DogChip />}
       sections={[
         { value: 'whistle', label: t('train.whistle.title'), Pane: WhistlePane },
         { value: 'clicker', label: t('train.clicker.title'), Pane: ClickerPane },

@@ -1,6 +1,14 @@
 import { z } from 'zod';
+import { t } from '@/i18n';
 
-export const CUE_MAX = 40;
+const CUE_MAX = 40;
+
+/** A cue as it is typed. A blank one is stored as null. */
+export const cueSchema = z
+  .string()
+  .trim()
+  .max(CUE_MAX, t('common.tooLong', { max: CUE_MAX }))
+  .transform((cue) => cue || null);
 
 /** A stored row. The session is still open while `endedAt` is null. */
 export const trainingSessionSchema = z.object({

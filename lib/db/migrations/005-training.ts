@@ -8,4 +8,5 @@ CREATE TABLE training_sessions (
   endedAt INTEGER
 ) STRICT;
 CREATE INDEX training_by_dog ON training_sessions (dogId, startedAt);
+CREATE INDEX training_open ON training_sessions (dogId, startedAt) WHERE endedAt IS NULL;
 `;

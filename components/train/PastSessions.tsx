@@ -1,0 +1,82 @@
+import { format } from 'date-fns/format';
+import { isThisYear } from 'date-fns/isThisYear';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { usePastSessions } from '@/hooks/useClicker';
+import { t } from '@/i18n';
+import type { Dog } from '@/lib/dogs/profile';
+import { deleteSession } from '@/lib/training/records';
+import type { TrainingSession } from '@/lib/training/session';
+import { confirm } from '@/stores/feedback';
+import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
+import { Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { PanelHeading, RowsPanel } from '../ui/Panel';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+
+const PAGE = 20;
+
+export const sessionTime = ({ startedAt }: TrainingSession) =>
+  format(startedAt, isThisYear(startedAt) ? 'd MMM, HH:mm' : 'd MMM yyyy');
+
+function SessionRow({ session }: { session: TrainingSession }) {
+  const time = sessionTime(session);
+  const remove = useAction(async () => {
+    const sure = await confirm({
+      title: t('train.clicker.deleteTitle'),
+      message: t('train.clicker.deleteMessage', { time }),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    if (sure) await deleteSession(session.id);
+  });
+  return (
+    <ListRow label={session.cue ?? t('train.clicker.noCue')} detail={time}>
+      <Text variant="figure">{t('train.clicker.clicks', { count: session.clicks })}</Text>
+      <IconButton
+        icon={Trash}
+        label={t('train.clicker.delete', { time })}
+        onPress={remove.run}
+        style={styles.delete}
+      />
+    </ListRow>
+  );
+}
+
+export function PastSessions({ dog }: { dog: Dog }) {
+  const [shown, setShown] = useState(PAGE);
+  const sessions = usePastSessions(dog.id, shown + 1);
+  return (
+    <Column gap="sm" style={styles.section}>
+      <PanelHeading label={t('train.clicker.past')} />
+      {sessions ? (
+        <RowsPanel>
+          {sessions.length === 0 && (
+            <ListRow
+              label={t('train.clicker.none')}
+              detail={t('train.clicker.noneAdvice', { name: dog.name })}
+            />
+          )}
+          {sessions.slice(0, shown).map((session) => (
+            <SessionRow key={session.id} session={session} />
+          ))}
+          {sessions.length > shown && (
+            <Button variant="quiet" label={t('train.clicker.older')} onPress={() => setShown(shown + PAGE)} />
+          )}
+        </RowsPanel>
+      ) : (
+        <Skeleton heights={[76]} />
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { marginTop: space.stack },
+  delete: { marginHorizontal: -space.stack },
+});

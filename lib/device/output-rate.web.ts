@@ -1,0 +1,5 @@
+export function outputRate() {
+  const context = new AudioContext();
+  void context.close();
+  return context.sampleRate;
+}
