@@ -37,7 +37,7 @@ export function useWhistle() {
     }
     async function sound() {
       const player = await openWhistle(life.signal, { hz, mode, sampleRate, onInterrupt, onError });
-      if (!player || life.signal.aborted) return;
+      if (life.signal.aborted) return;
       const followVolume = () => (player.volume = useWhistleSettings.getState().volume / 100);
       life.signal.addEventListener('abort', useWhistleSettings.subscribe(followVolume));
       followVolume();

@@ -18,7 +18,8 @@ function currentMode(): AudioMode {
     allowsBackgroundRecording: false,
     shouldPlayInBackground: calming,
     shouldRouteThroughEarpiece: false,
-    interruptionMode: recording || calming ? 'doNotMix' : 'mixWithOthers',
+    // Persistent, so that another app's music is not invited back when the sleep timer ends.
+    interruptionMode: recording ? 'doNotMix' : calming ? 'doNotMixPersistent' : 'mixWithOthers',
   };
 }
 

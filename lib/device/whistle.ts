@@ -1,37 +1,32 @@
 import { type Whistle, whistleWav } from '../sound/whistle';
-import { dropCachedFile } from './cache';
-import { cacheWav } from './sound-files';
-import { holdSpeaker, openPlayer } from './speaker';
+import { holdSpeaker, onAbort, openWav } from './speaker';
 
 const RELEASE_MS = 80;
 
 interface Options extends Whistle {
   sampleRate: number;
+  /** A recording, a call or unplugged headphones stopped the tone. */
   onInterrupt(): void;
   onError(): void;
 }
 
-/** A player that is ready to sound the whistle, or null when the signal was aborted first. */
+/** A player that is ready to sound the whistle. */
 export async function openWhistle(
   signal: AbortSignal,
   { sampleRate, onInterrupt, onError, ...whistle }: Options,
 ) {
-  if (!(await holdSpeaker(signal, 'whistle', onInterrupt))) return null;
-  const uri = await cacheWav(whistleWav(whistle, sampleRate));
-  if (signal.aborted) {
-    dropCachedFile(uri);
-    return null;
-  }
-
+  await holdSpeaker(signal, 'whistle', onInterrupt);
   const muted = new AbortController();
-  const player = openPlayer(muted.signal, uri, ({ error }) => error && onError());
+  let started = false;
+  const player = await openWav(muted.signal, whistleWav(whistle, sampleRate), ({ error }) => {
+    if (error) onError();
+    else if (!player.paused) started = true;
+    else if (started && !player.isBuffering) onInterrupt();
+  });
   // Muting first lets the phone's mixer ease the tone out, rather than cut it in mid-wave.
-  signal.addEventListener('abort', () => {
+  onAbort(signal, () => {
     player.volume = 0;
-    setTimeout(() => {
-      muted.abort();
-      dropCachedFile(uri);
-    }, RELEASE_MS);
+    setTimeout(() => muted.abort(), RELEASE_MS);
   });
   return player;
 }

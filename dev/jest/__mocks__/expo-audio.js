@@ -32,13 +32,38 @@ class AudioStream extends Emitter {
 
 export const AudioModule = { AudioStream };
 
+class AudioPlayer extends Emitter {
+  playing = false;
+  isBuffering = false;
+  volume = 1;
+  loop = false;
+  lockScreen = null;
+  atStart = true;
+  /** How often it has sounded from its beginning. */
+  starts = 0;
+
+  get paused() {
+    return !this.playing;
+  }
+
+  change(changes) {
+    if (this.released) throw new Error('The player was used after its release.');
+    Object.assign(this, changes);
+  }
+
+  play = () => this.change({ playing: true, atStart: false, starts: this.starts + Number(this.atStart) });
+  pause = () => this.change({ playing: false });
+  setActiveForLockScreen = (active, metadata) => this.change({ lockScreen: active ? metadata : null });
+
+  /** As on Android, a player that has not been paused plays on from the new place. */
+  async seekTo(seconds) {
+    this.change({ atStart: seconds === 0 });
+    if (this.playing) this.play();
+  }
+}
+
 export function createAudioPlayer(source) {
-  const player = Object.assign(new Emitter(), {
-    source,
-    playing: false,
-    play: () => void (player.playing = true),
-    pause: () => void (player.playing = false),
-  });
+  const player = Object.assign(new AudioPlayer(), { source });
   audio.players.push(player);
   return player;
 }
