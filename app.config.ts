@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withInfoPlist } from 'expo/config-plugins';
 
 const page = '#0D0E16';
 const cameraPermission = 'Pawlance uses the camera to photograph your dog and read its body language.';
@@ -20,10 +21,17 @@ const config: ExpoConfig = {
     bundleIdentifier: 'app.pawlance',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
   },
   android: {
     package: 'app.pawlance',
     allowBackup: false,
+    // The system's own pickers need no storage permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
     adaptiveIcon: {
       foregroundImage: silhouette,
       monochromeImage: silhouette,
@@ -67,4 +75,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-task-manager also asks for background fetch, which walks do not use.
+export default withInfoPlist(config, (mod) => {
+  mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+  return mod;
+});
