@@ -1,10 +1,18 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ComponentProps, ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { type ComponentRef, type ReactNode, type RefObject, useRef } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, sizes, space } from '@/constants/theme';
 import { t } from '@/i18n';
 import { IconButton } from './IconButton';
+import { revealFocusedField } from './keyboard';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -67,8 +75,19 @@ export function Screen({ title, onBack, inTabs, action, top, footer, scroll = tr
   );
 }
 
-export function ScrollArea(props: ComponentProps<typeof ScrollView>) {
-  return <ScrollView {...scrollProps} {...props} />;
+type Scroller = ComponentRef<typeof ScrollView>;
+
+export function ScrollArea({ ref, ...props }: ScrollViewProps & { ref?: RefObject<Scroller | null> }) {
+  const own = useRef<Scroller>(null);
+  const scroller = ref ?? own;
+  return (
+    <ScrollView
+      ref={scroller}
+      onLayout={() => revealFocusedField(scroller.current)}
+      {...scrollProps}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({
