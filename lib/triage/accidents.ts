@@ -87,6 +87,8 @@ const injury: Signs = [
   // Burns and shocks.
   'scald*, boiling water|oil, hot oil|fat, got|been|badly|is|are burned|burnt, burned|burnt his|her, chemical|bad|severe burn*',
   'electrocuted, electric shock, got a? shock|shocked|zapped, chewed|bit ~ live|electric*|power cord|cable|wire',
+  ['chewed|bit ~ cord|cable|wire|charger', 'yelp*|burn*|spark*|plugged_in'],
+  'burn|burns|blisters in|on|inside ~ mouth|tongue|paw*|pads|skin',
   'screaming|crying|howling|yelping|writhing out? in|with pain, agony, severe|extreme|terrible|so_much|lot_of pain',
 ];
 

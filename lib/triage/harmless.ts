@@ -18,6 +18,7 @@ const OTHER_MEANINGS = `
   blood test*|work|result*|sample*|panel|line*|hound|donor|boil*|curdling, in his|her|their blood, full|pure blood
   choke chain*|collar*, choking hazard*|risk, chok* himself|herself ~ lead|leash|pulls|pulling, teeth white
   crate|pen|playpen|cage|tent|tunnel|fence|gate|ramp|bed|routine|training|recall has? collaps*, collapsible
+  collaps* his|her|the|our crate|pen|playpen|cage|tent|tunnel
   collaps*|passed_out|out_cold|knocked_out ~ ~ nap|asleep|snor*, passed out on ~ sofa|couch|bed|lap, pass* out treats|some
   cant stand the|other|being|it|when|my|our|him|cats|dogs|men|people|strangers|baths|having|still|to
   cant walk past|nicely|calmly|him|her|off|on_a|on_the_lead|on_lead|on_leash|to_heel|without_pulling

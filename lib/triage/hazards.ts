@@ -55,7 +55,7 @@ export const OBJECTS = `${BATTERIES}|${anyOf(`
   nail nails screw screws staples tack tacks toothpick* skewer* kebab_stick* cocktail_stick* glass blade
   coin coins penny pennies ring earring* earbud* airpod* stone stones rock rocks pebble* gravel marble* lego*
   ball squeaker toy stuffing plastic foil cling_film balloon* sponge cork bottle_cap tampon* nappy diaper*
-  condom* pacifier cob cobs corncob* pit pits cooked_bone* chicken_bone* turkey_bone* rib_bone* chop_bone*
+  condom* pacifier cob cobs corncob* corn_on_the_cob pit pits cooked_bone* chicken_bone* turkey_bone* rib_bone* chop_bone*
   pork_bone* lamb_bone* fish_bone* wing_bone* chicken_wing* carcass`)}`;
 
 export const VEHICLES = anyOf(`

@@ -81,6 +81,8 @@ const collapse: Signs = [
   // Gums, and signs from the brain.
   `gum|gums|tongue|lips|inside_of_his_mouth|inside_of_her_mouth + pale*|white|whitish|blue*|bluish|grey*|gray*|purpl*|yellow*
    gums|tongue ~ brick_red|bright_red|dark_red|paper|no_colour|no_color, turning|going|turned|gone blue, jaundice*`,
+  'bumping|walking|crashing into walls|furniture|things, head ~ stuck|sudden*|stays|permanently ~ tilt*',
+  ['circles|circling', 'tilt*|confused|falling'],
   'head pressing, press*|push* ~ head ~ wall|corner, head pressed ~ wall, eyes ~ flicking|darting ~ side|forth',
 ];
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { triage } from './triage';
 
 const messages = (name) => readFileSync(`dev/triage/${name}.txt`, 'utf8').trim().split('\n');
