@@ -32,8 +32,9 @@ module.exports = defineConfig([
     files: ['**/*.deno.test.ts'],
     rules: { '@typescript-eslint/no-unused-vars': ['error', { varsIgnorePattern: '^_', args: 'none' }] },
   },
-  { files: ['**/*.test.*'], rules: { 'import/no-restricted-paths': 'off' } },
+  { files: ['**/*.test.{ts,tsx}'], rules: { 'import/no-restricted-paths': 'off' } },
   // Deno resolves these imports through deno.json, and checks them itself.
   { files: ['supabase/**'], rules: { 'import/no-unresolved': 'off' } },
+  { files: ['dev/jest/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
   { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

@@ -12,7 +12,7 @@ const project = (platform, testMatch) => ({
     '^lucide-react-native/icons/(.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
   },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|d3-|internmap|pitchy|geolib|fast-check|pure-rand))',
+    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|pitchy|geolib|fast-check|pure-rand))',
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
   ],
 });

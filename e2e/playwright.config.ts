@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
+  tsconfig: '../dev/node/tsconfig.run.json',
   outputDir: '../.cache/results',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),

@@ -5,10 +5,11 @@ import type { HealthEntry, HealthType } from '@/lib/health/entry';
 import { type Draft, detailsOf, draftSchema, fieldsOf } from '@/lib/health/form';
 import { deleteHealthEntry, recentEntries, saveHealthEntry } from '@/lib/health/records';
 import { XP } from '@/lib/progress/xp';
-import { confirm, toast } from '@/stores/feedback';
+import { toast } from '@/stores/feedback';
 import { useSettings } from '@/stores/settings';
 import { confirmDiscard } from './navigation';
 import { useAction } from './useAction';
+import { useDelete } from './useDelete';
 import { useForm } from './useForm';
 
 export interface OpenEntry {
@@ -49,18 +50,14 @@ export function useEntryForm({ id, dogId, type, offered = {}, edited, close }: O
     close();
   });
 
-  const remove = useAction(async () => {
-    const sure = await confirm({
-      title: t('health.deleteTitle'),
-      message: t('health.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!sure) return;
-    await deleteHealthEntry(id);
-    toast(t('health.deleted'));
-    close();
-  });
+  const remove = useDelete(
+    { title: t('health.deleteTitle'), message: t('health.deleteMessage') },
+    async () => {
+      await deleteHealthEntry(id);
+      toast(t('health.deleted'));
+      close();
+    },
+  );
 
   async function dismiss() {
     if (!form.changed || (await confirmDiscard())) close();

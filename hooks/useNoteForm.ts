@@ -5,9 +5,9 @@ import type { DiaryEntry } from '@/lib/diary/entry';
 import { type Note, noteSchema } from '@/lib/diary/note';
 import { deleteNote, saveNote } from '@/lib/diary/records';
 import { XP } from '@/lib/progress/xp';
-import { confirm, toast } from '@/stores/feedback';
+import { toast } from '@/stores/feedback';
 import { confirmDiscard } from './navigation';
-import { useAction } from './useAction';
+import { useDelete } from './useDelete';
 import { useForm } from './useForm';
 
 /** Edits a note, or writes a new one. Closing it with changes asks first. */
@@ -20,18 +20,14 @@ export function useNoteForm(dogId: string, entry: DiaryEntry | undefined, onDone
     onDone();
   });
 
-  const remove = useAction(async () => {
-    const agreed = await confirm({
-      title: t('diary.note.deleteTitle'),
-      message: t('scans.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!agreed) return;
-    await deleteNote(id);
-    toast(t('diary.note.deleted'));
-    onDone();
-  });
+  const remove = useDelete(
+    { title: t('diary.note.deleteTitle'), message: t('scans.deleteMessage') },
+    async () => {
+      await deleteNote(id);
+      toast(t('diary.note.deleted'));
+      onDone();
+    },
+  );
 
   async function close() {
     if (!form.changed || (await confirmDiscard())) onDone();

@@ -1,8 +1,8 @@
 import { t } from '@/i18n';
 import { deleteScan, getScan, scansBefore } from '@/lib/scans/records';
-import { confirm, toast } from '@/stores/feedback';
+import { toast } from '@/stores/feedback';
 import { goBack } from './navigation';
-import { useAction } from './useAction';
+import { useDelete } from './useDelete';
 import { useRecords } from './useRecords';
 
 export function useSavedScan(id: string) {
@@ -11,9 +11,7 @@ export function useSavedScan(id: string) {
     return scan && { scan, earlier: await scansBefore(scan) };
   });
 
-  const remove = useAction(async () => {
-    const question = { title: t('scans.deleteTitle'), message: t('scans.deleteMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true }))) return;
+  const remove = useDelete({ title: t('scans.deleteTitle'), message: t('scans.deleteMessage') }, async () => {
     await deleteScan(id);
     toast(t('scans.deleted'));
     goBack();

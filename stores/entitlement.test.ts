@@ -1,6 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addDays } from 'date-fns/addDays';
-import { answer, outcomeAfter, refusal, reply, session, setOffline, signIn, silence, tokensSentTo } from '@/dev/jest/supabase';
+import {
+  answer,
+  outcomeAfter,
+  refusal,
+  reply,
+  session,
+  setOffline,
+  signIn,
+  silence,
+  tokensSentTo,
+} from '@/dev/jest/supabase';
 import { TEST_LOGIN } from '@/dev/logins';
 import { discardClient } from '@/lib/backend/client';
 import { holdsPremium } from '@/lib/premium/entitlement';
@@ -26,7 +36,10 @@ afterEach(() => jest.useRealTimers());
 
 test('offline, Premium holds on day 6, is gone on day 8, and returns with the connection', async () => {
   setOffline(true);
-  for (const [days, held] of [[6, true], [2, false]]) {
+  for (const [days, held] of [
+    [6, true],
+    [2, false],
+  ]) {
     passDays(days);
     await outcomeAfter(60_000, restoreSession().then(refreshEntitlement));
     expect(premium()).toBe(held);

@@ -1,8 +1,6 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import UserRound from 'lucide-react-native/icons/user-round';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
-import { ActivityIndicator } from 'react-native';
-import { tones } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { t } from '@/i18n';
 import { confirm, toast } from '@/stores/feedback';
@@ -36,9 +34,8 @@ function ExitRow({ name }: { name: keyof typeof EXITS }) {
       label={label}
       disabled={exit.busy}
       onPress={async () => (await ask()) && exit.run()}
-    >
-      {exit.busy ? <ActivityIndicator aria-hidden color={tones[tone].text} /> : undefined}
-    </ListRow>
+      busy={exit.busy}
+    />
   );
 }
 

@@ -1,12 +1,12 @@
 import Upload from 'lucide-react-native/icons/upload';
 import { useExport } from '@/hooks/useBackup';
 import { t } from '@/i18n';
-import { BusyRow } from './BusyRow';
+import { ListRow } from '../ui/ListRow';
 
 export function ExportRow() {
   const { run, busy } = useExport();
   return (
-    <BusyRow
+    <ListRow
       icon={Upload}
       label={t('backup.export')}
       detail={t('backup.exportDetail')}

@@ -5,8 +5,8 @@ import { useImport } from '@/hooks/useBackup';
 import { t } from '@/i18n';
 import { DamagedBackup } from '@/lib/backup/parse';
 import { FailureNotice } from '../shell/FailureNotice';
+import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
-import { BusyRow } from './BusyRow';
 import { ImportSheet } from './ImportSheet';
 
 /** The whole of importing, as a row of a `RowsPanel`. It needs no dog. */
@@ -14,7 +14,7 @@ export function ImportRow({ onImported }: { onImported?: () => void }) {
   const { preview, refusal, choose, apply, cancel } = useImport(onImported);
   return (
     <>
-      <BusyRow
+      <ListRow
         icon={Download}
         label={t('backup.import')}
         detail={t('backup.importDetail')}

@@ -2,11 +2,11 @@ import { format } from 'date-fns/format';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
-import { useAction } from '@/hooks/useAction';
 import { useChatPages } from '@/hooks/useChatPages';
+import { useDelete } from '@/hooks/useDelete';
 import { t } from '@/i18n';
 import { type Conversation, deleteConversation, listConversations } from '@/lib/chat/records';
-import { confirm, toast } from '@/stores/feedback';
+import { toast } from '@/stores/feedback';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -32,18 +32,14 @@ export function EarlierChats({ dogId, openId, onOpen, onClose }: Props) {
     listConversations(dogId, count),
   );
 
-  const remove = useAction(async (conversation: Conversation) => {
-    const sure = await confirm({
-      title: t('chat.earlier.deleteTitle'),
-      message: t('chat.earlier.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (!sure) return;
-    await deleteConversation(conversation);
-    if (conversation.conversationId === openId) onOpen(null);
-    toast(t('chat.earlier.deleted'));
-  });
+  const remove = useDelete(
+    { title: t('chat.earlier.deleteTitle'), message: t('chat.earlier.deleteMessage') },
+    async (conversation: Conversation) => {
+      await deleteConversation(conversation);
+      if (conversation.conversationId === openId) onOpen(null);
+      toast(t('chat.earlier.deleted'));
+    },
+  );
 
   function choose({ conversationId }: Conversation) {
     onOpen(conversationId);

@@ -2,8 +2,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { openApp } from '@/dev/jest/app';
 import { addDog, failNext, rowsOf } from '@/dev/jest/records';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('a note that could not be saved says so, stays in its form, and saves on the next try', async () => {

@@ -1,11 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { space } from '@/constants/theme';
 import { t } from '@/i18n';
 import { suggestBreeds } from '@/lib/dogs/breeds';
 import { TextField } from '../ui/Field';
-import { Column, Row } from '../ui/Layout';
-import { Pill } from '../ui/Pill';
+import { Column } from '../ui/Layout';
+import { Pill, PillRow } from '../ui/Pill';
 
 interface Props {
   value: string;
@@ -32,14 +30,12 @@ export function BreedField({ value, error, onChange }: Props) {
         autoCorrect={false}
       />
       {suggestions.length > 0 && (
-        <Row wrap gap="none" role="group" aria-label={t('dogs.suggestions')} style={styles.pills}>
+        <PillRow aria-label={t('dogs.suggestions')}>
           {suggestions.map((breed) => (
             <Pill key={breed} label={breed} onPress={() => change(breed, [])} />
           ))}
-        </Row>
+        </PillRow>
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ pills: { columnGap: space.sm } });

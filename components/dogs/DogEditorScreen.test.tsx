@@ -5,7 +5,6 @@ import { sweepCache } from '@/lib/device/cache';
 import { loadSettings } from '@/lib/settings/storage';
 import { abandonWalk } from '@/stores/walk';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@/lib/device/cache');
 jest.mock('@/stores/walk', () => ({ ...jest.requireActual('@/stores/walk'), abandonWalk: jest.fn() }));
 

@@ -3,8 +3,6 @@ import { openApp } from '@/dev/jest/app';
 import { addDog, failNext, rowsOf } from '@/dev/jest/records';
 import { saveHealthEntry } from '@/lib/health/records';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
-
 const HOUR = 3_600_000;
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -8,9 +8,8 @@ import { t } from '@/i18n';
 import { HEALTH_TYPES } from '@/lib/health/entry';
 import { healthOverview } from '@/lib/health/overview';
 import { listHealth } from '@/lib/health/records';
-import { Row } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
-import { Pill } from '../ui/Pill';
+import { Pill, PillRow } from '../ui/Pill';
 import { ScrollArea } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { EntryRow } from './EntryRow';
@@ -32,7 +31,7 @@ export function HealthPane() {
   return (
     <>
       <ScrollArea>
-        <Row wrap gap="none" role="group" aria-label={t('health.quickAdd')} style={styles.chips}>
+        <PillRow aria-label={t('health.quickAdd')} style={styles.chips}>
           {HEALTH_TYPES.map((type) => (
             <Pill
               key={type}
@@ -41,7 +40,7 @@ export function HealthPane() {
               onPress={() => add(type)}
             />
           ))}
-        </Row>
+        </PillRow>
         {overview && latest ? (
           <>
             <IntakePanel type="water" fortnight={overview.water} onAdd={add} />
@@ -66,4 +65,4 @@ export function HealthPane() {
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: space.sm, marginBottom: -space.xs } });
+const styles = StyleSheet.create({ chips: { marginBottom: -space.xs } });

@@ -6,14 +6,13 @@ import { space } from '@/constants/theme';
 import { useSwitchDog } from '@/hooks/useDogActions';
 import { useDogs } from '@/hooks/useDogs';
 import { t } from '@/i18n';
-import { Row } from '../ui/Layout';
-import { Pill } from '../ui/Pill';
+import { Pill, PillRow } from '../ui/Pill';
 
 export function DogSwitcher({ activeId }: { activeId: string }) {
   const dogs = useDogs();
   const switchTo = useSwitchDog();
   return (
-    <Row wrap gap="none" role="radiogroup" aria-label={t('dogs.all')} style={styles.row}>
+    <PillRow role="radiogroup" aria-label={t('dogs.all')} style={styles.row}>
       {dogs.map(({ id, name }) => (
         <Pill
           key={id}
@@ -32,12 +31,12 @@ export function DogSwitcher({ activeId }: { activeId: string }) {
         text={dogs.length > 1 ? '' : undefined}
         onPress={() => router.navigate('/dog/new')}
       />
-    </Row>
+    </PillRow>
   );
 }
 
 const styles = StyleSheet.create({
   // A pill's touch target already leaves room under it.
-  row: { columnGap: space.sm, marginBottom: -space.xs },
+  row: { marginBottom: -space.xs },
   dog: { maxWidth: '48%' },
 });

@@ -1,7 +1,10 @@
 import { useDogForm } from '@/hooks/useDogForm';
 import { t } from '@/i18n';
+import { ImportRow } from '../backup/ImportRow';
 import { DogFields } from '../dogs/DogFields';
+import { Group } from '../settings/Group';
 import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
 import { Screen } from '../ui/Screen';
 
 export function FirstDog() {
@@ -11,7 +14,12 @@ export function FirstDog() {
       title={t('onboarding.dogTitle')}
       footer={<Button label={t('onboarding.finish')} busy={form.busy} onPress={form.submit} />}
     >
-      <DogFields form={form} />
+      <Column gap="lg">
+        <DogFields form={form} />
+        <Group label={t('onboarding.returning')}>
+          <ImportRow />
+        </Group>
+      </Column>
     </Screen>
   );
 }

@@ -37,7 +37,9 @@ test('Restore leads through sign-in and back to where the owner was', async () =
   expect(await screen.findByText(/^Active\./)).toBeOnTheScreen();
 
   await press('Manage subscription', 'link');
-  expect(Linking.openURL).toHaveBeenCalledWith(expect.stringMatching(Platform.OS === 'ios' ? /apple/ : /google/));
+  expect(Linking.openURL).toHaveBeenCalledWith(
+    expect.stringMatching(Platform.OS === 'ios' ? /apple/ : /google/),
+  );
 });
 
 test('Back from the code keeps what was typed, and going on again mails no second code', async () => {

@@ -12,7 +12,6 @@ import { stopCalming } from '@/stores/player';
 import { signOut } from '@/stores/session';
 import { abandonWalk } from '@/stores/walk';
 
-jest.mock('../ui/DateTimeField', () => ({ DateTimeField: () => null }));
 jest.mock('@/lib/device/reminders', () => ({
   ...jest.requireActual('@/lib/device/reminders'),
   cancelReminders: jest.fn(async () => {}),

@@ -1,8 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, space, type Tone } from '@/constants/theme';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, radii, sizes, space, type Tone, tones } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Column } from './Layout';
 import { Text } from './Text';
@@ -12,12 +12,19 @@ interface Props extends Omit<TouchableProps, 'children'> {
   detail?: string;
   icon?: LucideIcon;
   tone?: Tone;
+  /** Turns the chevron into a spinner. */
+  busy?: boolean;
   /** Sits at the far end, in place of the chevron. */
   children?: ReactNode;
 }
 
 /** A row of a `RowsPanel`. With `onPress` the whole row is the control. */
-export function ListRow({ detail, icon, tone, children, ...props }: Props) {
+export function ListRow({ detail, icon, tone, busy, children, ...props }: Props) {
+  const chevron = busy ? (
+    <ActivityIndicator aria-hidden color={tones.violet.text} />
+  ) : (
+    <Icon icon={ChevronRight} size={18} />
+  );
   const content = (
     <>
       {icon && <Icon icon={icon} tone={tone} />}
@@ -25,12 +32,12 @@ export function ListRow({ detail, icon, tone, children, ...props }: Props) {
         <Text>{props.label}</Text>
         {detail ? <Text variant="supporting">{detail}</Text> : null}
       </Column>
-      {children ?? (props.onPress && <Icon icon={ChevronRight} size={18} />)}
+      {children ?? (props.onPress && chevron)}
     </>
   );
   if (!props.onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Touchable style={styles.row} {...props} label={null}>
+    <Touchable aria-busy={busy} style={styles.row} {...props} label={null}>
       {content}
     </Touchable>
   );

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { colors, radii, sizes, space, tones } from '@/constants/theme';
 import { Icon } from './Icon';
 import { Row } from './Layout';
@@ -30,6 +30,11 @@ export function Pill({ icon, selected, text, style, ...props }: PillProps) {
   );
 }
 
+/** Pills that wrap. Their touch targets already part the lines. */
+export function PillRow({ style, ...props }: ViewProps) {
+  return <Row wrap gap="none" role="group" style={[styles.group, style]} {...props} />;
+}
+
 export interface Choice<Value> {
   value: Value;
   label: string;
@@ -47,7 +52,7 @@ interface ChoiceProps<Value> {
 
 export function PillChoice<Value>({ label, choices, value, onChange, onClear }: ChoiceProps<Value>) {
   return (
-    <Row wrap gap="none" role="radiogroup" aria-label={label} style={styles.group}>
+    <PillRow role="radiogroup" aria-label={label}>
       {choices.map((choice) => {
         const selected = choice.value === value;
         return (
@@ -62,7 +67,7 @@ export function PillChoice<Value>({ label, choices, value, onChange, onClear }: 
           />
         );
       })}
-    </Row>
+    </PillRow>
   );
 }
 

@@ -27,10 +27,14 @@ export class App {
     for (const tab of tabs) await this.role('tab', tab).click();
   }
 
-  async onboard({ name = 'Pip', breed = '', ai = true } = {}) {
+  async accept({ ai = true } = {}) {
     await this.page.goto('/');
     await this.press('Get started');
     await this.press(ai ? 'Accept and continue' : 'Accept with AI turned off');
+  }
+
+  async onboard({ name = 'Pip', breed = '', ai = true } = {}) {
+    await this.accept({ ai });
     await this.field('Name').fill(name);
     await this.field('Breed').fill(breed);
     await this.press('Start');

@@ -1,3 +1,4 @@
+import { listTables } from '@/lib/backup/erase';
 import { read } from '@/lib/db';
 import { BLANK_PROFILE } from '@/lib/dogs/profile';
 import { listDogs, saveDog } from '@/lib/dogs/records';
@@ -21,6 +22,11 @@ export const bodyScan = (dogId, mood = 'happy', changes = {}) => ({
 });
 
 export const rowsOf = (table) => read((sql) => sql.all(`SELECT * FROM ${table}`));
+
+export async function everyTable() {
+  const tables = await read(listTables);
+  return Object.fromEntries(await Promise.all(tables.map(async (table) => [table, await rowsOf(table)])));
+}
 
 /** Makes the next statement that matches fail, as a full disk would. */
 export function failNext(pattern) {

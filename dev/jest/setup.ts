@@ -9,6 +9,8 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
 // Each test starts as a fresh install.
 beforeEach(async () => {
   Object.assign(sqlite, { path: ':memory:', before() {} });

@@ -20,5 +20,6 @@ export const onboarding = {
   accept: 'Accept and continue',
   acceptWithoutAi: 'Accept with AI turned off',
   dogTitle: 'Your dog',
+  returning: 'Used Pawlance before?',
   finish: 'Start',
 };

@@ -1,4 +1,13 @@
-import { answer, outcomeAfter, refusal, reply, session, setOffline, signIn, silence } from '@/dev/jest/supabase';
+import {
+  answer,
+  outcomeAfter,
+  refusal,
+  reply,
+  session,
+  setOffline,
+  signIn,
+  silence,
+} from '@/dev/jest/supabase';
 import { TEST_LOGIN } from '@/dev/logins';
 import { loadAccount } from './account';
 import { setPassword, signInBy, verifyCode } from './auth';

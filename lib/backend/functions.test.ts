@@ -1,5 +1,16 @@
 import { z } from 'zod';
-import { answer, outcomeAfter, refusal, reply, requests, session, setOffline, signIn, silence, tokensSentTo } from '@/dev/jest/supabase';
+import {
+  answer,
+  outcomeAfter,
+  refusal,
+  reply,
+  requests,
+  session,
+  setOffline,
+  signIn,
+  silence,
+  tokensSentTo,
+} from '@/dev/jest/supabase';
 import { saveSettings } from '../settings/storage';
 import { loadAccount } from './account';
 import { callFunction } from './functions';
@@ -47,15 +58,18 @@ test('an expired session that Auth will not renew is dropped before the call', a
   expect(await loadAccount()).toBeNull();
 });
 
-test.each([5, 40])('offline, an expired session fails in a second, and is used again %i s later', async (seconds) => {
-  letSessionExpire();
-  setOffline(true);
-  expect(await callWithin(1010)).toBe('offline');
-  await jest.advanceTimersByTimeAsync(seconds * 1000);
-  setOffline(false);
-  expect(await callWithin(1000)).toEqual({ ok: true });
-  expect(tokensSentTo('/chat')).toEqual(['second']);
-});
+test.each([5, 40])(
+  'offline, an expired session fails in a second, and is used again %i s later',
+  async (seconds) => {
+    letSessionExpire();
+    setOffline(true);
+    expect(await callWithin(1010)).toBe('offline');
+    await jest.advanceTimersByTimeAsync(seconds * 1000);
+    setOffline(false);
+    expect(await callWithin(1000)).toEqual({ ok: true });
+    expect(tokensSentTo('/chat')).toEqual(['second']);
+  },
+);
 
 test('while Auth alone is down, the call goes as free and the session is kept', async () => {
   letSessionExpire();

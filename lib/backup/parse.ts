@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { momentSchema } from '../days';
 import { Failure } from '../failure';
 import { preferencesSchema } from '../settings/preferences';
 import { type CompletedWalk, completeWalk } from '../walks/walk';
 import { type Backup, FORMAT, VERSION } from './format';
-import { momentSchema, type Records, type Row, rowSchemas, type Table, TABLES } from './rows';
+import { type Records, type Row, rowSchemas, type Table, TABLES } from './rows';
 
 /** Ids end up in the app's own addresses. */
 const PLAIN_ID = /^[\w:-]{1,100}$/;

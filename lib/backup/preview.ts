@@ -15,9 +15,11 @@ const LISTED = [
 ] as const;
 
 async function tally(table: (typeof LISTED)[number], rows: Row[]) {
+  // The entry that an unfinished walk is given has that walk's id.
+  const source = table === 'diary_entries' ? `(SELECT id FROM ${table} UNION SELECT id FROM walks)` : table;
   const known = await read((sql) =>
     sql.get<{ count: number }>(
-      `SELECT count(*) AS count FROM ${table} WHERE id IN (SELECT value FROM json_each(?))`,
+      `SELECT count(*) AS count FROM ${source} WHERE id IN (SELECT value FROM json_each(?))`,
       JSON.stringify(rows.map(({ id }) => id)),
     ),
   );

@@ -2,7 +2,9 @@ import { z } from 'zod';
 import { MOODS } from '@shared/body/vocabulary';
 import { BARK_CATEGORIES, measuresSchema } from '@shared/contracts/bark';
 import { resultSchema, SITUATIONS } from '@shared/contracts/result';
+import { SOURCES } from '../backend/source';
 import { chatMessageSchema } from '../chat/message';
+import { momentSchema } from '../days';
 import { DIARY_MOODS } from '../diary/entry';
 import { noteSchema } from '../diary/note';
 import { profileSchema } from '../dogs/profile';
@@ -18,12 +20,13 @@ const WORDS_MAX = 5_000;
 const XP_MAX = 1_000_000_000;
 
 const id = z.string();
-export const momentSchema = z.int().min(0).max(Date.UTC(9999, 0));
 const edited = { createdAt: momentSchema, updatedAt: momentSchema };
 
 const dogSchema = z.object({
   id: z.uuid(),
   ...profileSchema.shape,
+  // A phone whose clock is behind must still open the file.
+  birthDate: z.iso.date().nullable(),
   // Nothing but base64 may follow, so no way of drawing the photo can find an address in it.
   photoUri: z
     .string()
@@ -40,7 +43,7 @@ const anyScan = z.object({
   confidence: resultSchema.shape.confidence,
   explanation: resultSchema.shape.explanation.max(WORDS_MAX),
   tip: resultSchema.shape.tip.max(WORDS_MAX),
-  source: z.enum(['ai', 'rules', 'guided', 'demo']),
+  source: z.enum([...SOURCES, 'guided']),
   situation: z.enum(SITUATIONS).nullable(),
   createdAt: momentSchema,
 });

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { QUESTION_MAX, REPLY_MAX } from '@shared/contracts/chat';
+import { SOURCES } from '../backend/source';
+import { momentSchema } from '../days';
 import { EMERGENCIES } from '../triage/emergency';
 
 /** A row of `chat_messages`. */
@@ -13,8 +15,8 @@ export const chatMessageSchema = z
     /** Set on an owner's message that gets the vet banner. */
     emergency: z.enum(EMERGENCIES).nullable(),
     /** Who wrote a reply. Null on an owner's message. */
-    source: z.enum(['ai', 'rules', 'demo']).nullable(),
-    createdAt: z.int().min(0).max(Date.UTC(9999, 0)),
+    source: z.enum(SOURCES).nullable(),
+    createdAt: momentSchema,
   })
   .refine(({ role, content }) => role === 'assistant' || content.length <= QUESTION_MAX, {
     path: ['content'],

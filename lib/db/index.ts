@@ -1,21 +1,20 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import { Failure } from '../failure';
+import { makeQueue } from '../queue';
 import { connect, inTransaction } from './connection';
 import { type Sql, sqlOver } from './sql';
 
 export type { Sql } from './sql';
 
 let connection: SQLiteDatabase | undefined;
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = makeQueue();
 const listeners = new Set<() => void>();
 
 // Reads queue too, so none sees half a transaction. Work must not call `read` or `write` itself.
 function enqueue<T>(work: () => Promise<T>): Promise<T> {
-  const result = queue.then(work).catch((error: unknown) => {
+  return inTurn(work).catch((error: unknown) => {
     throw error instanceof Failure ? error : new Failure('storage', error);
   });
-  queue = result.catch(() => {});
-  return result;
 }
 
 export const read = <T>(work: (sql: Sql) => Promise<T>) =>

@@ -8,7 +8,7 @@ import type { Profile } from './profile';
 export function describeAge(birthDate: string, now = Date.now()): string {
   const born = parseISO(birthDate);
   const months = differenceInMonths(now, born);
-  if (months < 4) return t('dogs.weeks', { count: differenceInWeeks(now, born) });
+  if (months < 4) return t('dogs.weeks', { count: Math.max(0, differenceInWeeks(now, born)) });
   return months < 24
     ? t('dogs.months', { count: months })
     : t('dogs.years', { count: Math.floor(months / 12) });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { momentSchema } from '../days';
 
 export const HEALTH_TYPES = ['meal', 'water', 'medication', 'weight', 'vaccine'] as const;
 export type HealthType = (typeof HEALTH_TYPES)[number];
@@ -14,13 +15,12 @@ export const TEXT_LIMITS = { food: 80, name: 80, dose: 60, note: 500 } as const;
 
 const amount = (name: Amount) => z.number().min(AMOUNT_LIMITS[name].min).max(AMOUNT_LIMITS[name].max);
 const text = (name: keyof typeof TEXT_LIMITS) => z.string().min(1).max(TEXT_LIMITS[name]);
-const moment = z.int().min(0).max(Date.UTC(9999, 0));
 const unused = z.null().default(null);
 
 const common = z.object({
   id: z.string().min(1),
   dogId: z.string().min(1),
-  at: moment,
+  at: momentSchema,
   note: text('note').nullable().default(null),
   food: unused,
   grams: unused,
@@ -29,7 +29,7 @@ const common = z.object({
   dose: unused,
   kg: unused,
   dueNext: unused,
-  updatedAt: moment,
+  updatedAt: momentSchema,
 });
 
 /** A row of `health_entries`. The columns of the other types are null, and may be left out. */

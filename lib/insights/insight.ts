@@ -3,7 +3,8 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { z } from 'zod';
 import { INSIGHT_DAYS, insightReplySchema } from '@shared/contracts/insight';
-import { dayOf } from '../days';
+import { SOURCES } from '../backend/source';
+import { dayOf, momentSchema } from '../days';
 import { shortDate } from '../health/wording';
 
 /** A row of `insights`, with its two JSON columns, `correlations` and `suggestions`, parsed. */
@@ -12,8 +13,8 @@ export const insightSchema = insightReplySchema.omit({ model: true }).extend({
   dogId: z.string().min(1),
   /** The first of the seven days that it covers. */
   weekStart: z.iso.date(),
-  source: z.enum(['ai', 'rules', 'demo']),
-  createdAt: z.int().min(0).max(Date.UTC(9999, 0)),
+  source: z.enum(SOURCES),
+  createdAt: momentSchema,
 });
 export type Insight = z.infer<typeof insightSchema>;
 
