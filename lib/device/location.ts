@@ -1,3 +1,4 @@
+import { isRunningInExpoGo } from 'expo';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { colors } from '@/constants/theme';
@@ -23,7 +24,8 @@ const deliver = async (locations: Location.LocationObject[]) =>
         lat: coords.latitude,
         lng: coords.longitude,
         accuracyM: coords.accuracy,
-        t: Math.round(timestamp),
+        // One fix dated in the future would make all that follow look out of order.
+        t: Math.min(Math.round(timestamp), Date.now()),
       })),
   );
 
@@ -41,8 +43,9 @@ export async function requireLocation() {
   if (!(await Location.requestForegroundPermissionsAsync()).granted) throw new Failure('location_refused');
 }
 
-/** Call while the app is in front: only then does "while using" carry on behind the lock screen. */
-export async function startTracking(): Promise<Reach> {
+async function startTask() {
+  // Expo Go has no background location, and may only warn about it.
+  if (isRunningInExpoGo()) return false;
   try {
     await Location.startLocationUpdatesAsync(TASK, {
       ...UPDATES,
@@ -55,11 +58,17 @@ export async function startTracking(): Promise<Reach> {
         notificationColor: colors.violetFill,
       },
     });
-    return 'background';
+    return true;
   } catch {
-    watch ??= await Location.watchPositionAsync(UPDATES, (location) => deliver([location]));
-    return 'foreground';
+    return false;
   }
+}
+
+/** Call while the app is in front: only then does "while using" carry on behind the lock screen. */
+export async function startTracking(): Promise<Reach> {
+  if (await startTask()) return 'background';
+  watch ??= await Location.watchPositionAsync(UPDATES, (location) => deliver([location]));
+  return 'foreground';
 }
 
 /** A build with no background tasks rejects the question. */

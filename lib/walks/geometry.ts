@@ -10,6 +10,9 @@ const METRES_PER_DEGREE = 111_320;
 /** Along the great circle, to the centimetre. */
 export const metresBetween = (from: Place, to: Place) => getDistance(from, to, 0.01);
 
+export const lengthOf = (line: Place[]) =>
+  line.reduce((sum, place, index) => sum + metresBetween(line[index - 1] ?? place, place), 0);
+
 const wrapped = (degreesEast: number) => ((degreesEast + 540) % 360) - 180;
 const mean = (values: number[]) => values.reduce((sum, value) => sum + value, 0) / values.length;
 

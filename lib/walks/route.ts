@@ -1,10 +1,12 @@
 import polyline from '@mapbox/polyline';
-import { type Place, simplify } from './geometry';
+import { lengthOf, type Place, simplify } from './geometry';
 
 /** Unbroken lines. Nothing is drawn between one and the next. */
 export type Route = Place[][];
 
 export const MOST_DRAWN_POINTS = 600;
+/** A line keeps both its ends however much it is thinned, so their number needs a limit too. */
+const MOST_LINES = MOST_DRAWN_POINTS / 4;
 const FINEST_TOLERANCE_M = 1.5;
 
 /** A route being drawn. It gives up fine detail as it grows, so a long walk costs no more than a short one. */
@@ -29,7 +31,11 @@ export class Trail {
   }
 
   private thin() {
-    this.lines = this.lines.map((line) => simplify(line, this.toleranceM));
+    const shortestFirst = this.lines.slice(0, -1).sort((a, b) => lengthOf(a) - lengthOf(b));
+    const dropped = new Set(shortestFirst.slice(0, -MOST_LINES));
+    this.lines = this.lines
+      .filter((line) => !dropped.has(line))
+      .map((line) => simplify(line, this.toleranceM));
     this.size = this.lines.flat().length;
     if (this.size > 0.75 * MOST_DRAWN_POINTS) this.toleranceM *= 1.5;
   }

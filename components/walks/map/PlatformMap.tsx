@@ -8,6 +8,7 @@ import { boundsOf, metresPerDegree, type Place } from '@/lib/walks/geometry';
 import { IconButton } from '../../ui/IconButton';
 import { useReducedMotion } from '../../ui/motion';
 import { anchorOf, Pin, PIN_SIZE } from './Pin';
+import { RouteSketch } from './RouteSketch';
 import { NARROWEST_VIEW_M, type Scene } from './scene';
 
 const ROOM_AROUND_ROUTE = 1.5;
@@ -86,8 +87,10 @@ function FollowingMap({ route, pins }: Scene) {
   );
 }
 
-/** Null on Android without a Maps key, where mounting the map would crash the app. */
-export const PlatformMap =
-  Platform.OS === 'ios' || process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY ? FollowingMap : null;
+/** On Android without a Maps key, mounting the map would crash the app. */
+export function PlatformMap(scene: Scene) {
+  const available = Platform.OS === 'ios' || process.env.EXPO_PUBLIC_ANDROID_MAPS_KEY;
+  return available ? <FollowingMap {...scene} /> : <RouteSketch {...scene} />;
+}
 
 const styles = StyleSheet.create({ follow: { position: 'absolute', top: space.stack, right: space.stack } });

@@ -1,1 +1,1 @@
-export const PlatformMap = null;
+export { RouteSketch as PlatformMap } from './RouteSketch';

@@ -9,7 +9,6 @@ import type { Marker } from '@/lib/walks/walk';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { PlatformMap } from './PlatformMap';
-import { RouteSketch } from './RouteSketch';
 import { pinsOf } from './scene';
 
 interface Props {
@@ -21,15 +20,13 @@ interface Props {
   badge?: ReactNode;
 }
 
-const Surface = PlatformMap ?? RouteSketch;
-
 /** Takes the spare height of its screen. */
 export function WalkMap({ route, markers, live, badge }: Props) {
   const pins = useMemo(() => pinsOf(route, markers ?? [], live), [route, markers, live]);
   return (
     <View style={styles.frame}>
       {pins.length > 0 ? (
-        <Surface route={route} pins={pins} />
+        <PlatformMap route={route} pins={pins} />
       ) : (
         <>
           <Icon icon={MapPinned} color={colors.caption} size={28} />
