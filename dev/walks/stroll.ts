@@ -1,5 +1,5 @@
 import { computeDestinationPoint } from 'geolib';
-import { metresBetween, type Place } from '../../lib/walks/geometry';
+import { metresBetween, metresPerDegree, type Place } from '../../lib/walks/geometry';
 import type { Fix } from '../../lib/walks/odometer';
 
 /** Open grass in Phoenix Park, Dublin. */
@@ -37,3 +37,8 @@ export function strollFixes(
     t: from + 1000 * everyS * index,
   }));
 }
+
+export const northOf = <At extends Place>(place: At, metres: number): At => ({
+  ...place,
+  lat: place.lat + metres / metresPerDegree(place).north,
+});
