@@ -35,35 +35,32 @@ export function Tracker({ live }: { live: LiveWalk }) {
   const signal = active ? signalOf(live.reception, now) : 'paused';
 
   const footer = (
-    <>
-      <WalkFigures distanceM={live.distanceM} movingS={movingSeconds(walk, now)} />
-      <Row wrap align="stretch">
+    <Row wrap align="stretch">
+      <Button
+        variant={active ? 'secondary' : 'primary'}
+        icon={active ? Pause : Play}
+        label={t(active ? 'walks.live.pause' : 'walks.live.resume')}
+        onPress={active ? controls.pause.run : controls.resume.run}
+        style={styles.button}
+      />
+      {!interrupted && (
         <Button
-          variant={active ? 'secondary' : 'primary'}
-          icon={active ? Pause : Play}
-          label={t(active ? 'walks.live.pause' : 'walks.live.resume')}
-          onPress={active ? controls.pause.run : controls.resume.run}
+          variant={active ? 'primary' : 'secondary'}
+          icon={MapPin}
+          label={t('walks.marker.drop')}
+          disabled={!active}
+          onPress={controls.dropMarker.run}
           style={styles.button}
         />
-        {!interrupted && (
-          <Button
-            variant={active ? 'primary' : 'secondary'}
-            icon={MapPin}
-            label={t('walks.marker.drop')}
-            disabled={!active}
-            onPress={controls.dropMarker.run}
-            style={styles.button}
-          />
-        )}
-        <Button
-          variant={interrupted ? 'secondary' : 'dangerOutline'}
-          icon={interrupted ? Flag : Square}
-          label={t(interrupted ? 'walks.live.finish' : 'walks.live.stop')}
-          onPress={controls.stop.run}
-          style={styles.button}
-        />
-      </Row>
-    </>
+      )}
+      <Button
+        variant={interrupted ? 'secondary' : 'dangerOutline'}
+        icon={interrupted ? Flag : Square}
+        label={t(interrupted ? 'walks.live.finish' : 'walks.live.stop')}
+        onPress={controls.stop.run}
+        style={styles.button}
+      />
+    </Row>
   );
 
   return (
@@ -71,6 +68,7 @@ export function Tracker({ live }: { live: LiveWalk }) {
       <LocationRefusal action={controls.resume} />
       <TrackingNotice live={live} signal={signal} />
       <WalkMap route={live.route} markers={markers} live={live} badge={<SignalTag signal={signal} />} />
+      <WalkFigures distanceM={live.distanceM} movingS={movingSeconds(walk, now)} />
       {controls.newMarker && <MarkerSheet marker={controls.newMarker} onClose={controls.closeMarker} />}
       {controls.choosingMood && (
         <MoodSheet

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useDistanceUnit } from '@/hooks/useWalks';
 import { t } from '@/i18n';
 import { distanceFigure, formatStopwatch, paceFigure } from '@/lib/walks/format';
@@ -7,11 +7,15 @@ import { Column, Row } from '../ui/Layout';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 
+/** Under this width, three full-size figures do not fit on a line. */
+const ROOMY_WIDTH = 360;
+
 function Figure({ label, value, unit }: { label: string; value: string; unit?: string }) {
+  const { width } = useWindowDimensions();
   return (
     <Column accessible gap="none">
       <Text variant="capitals">{label}</Text>
-      <Text variant="bigFigure">
+      <Text variant="bigFigure" style={width < ROOMY_WIDTH && styles.compact}>
         {value}
         <Text variant="supporting">{unit}</Text>
       </Text>
@@ -42,4 +46,4 @@ export function WalkFigures({ distanceM, movingS }: { distanceM: number; movingS
   );
 }
 
-const styles = StyleSheet.create({ panel: { padding: 14 } });
+const styles = StyleSheet.create({ panel: { padding: 14 }, compact: { fontSize: 18 } });

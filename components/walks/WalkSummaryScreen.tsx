@@ -29,7 +29,12 @@ function Summary({ walk, route, markers, dog }: SavedWalkProps) {
       <Panel>
         <Row>
           <Column grow gap="sm">
-            <Text variant="heading">{t('walks.summary.saved', { name: dog.name })}</Text>
+            <Column gap="none">
+              <Text variant="heading" numberOfLines={1}>
+                {dog.name}
+              </Text>
+              <Text variant="supporting">{t('walks.summary.saved')}</Text>
+            </Column>
             <Row wrap>
               {walk.mood && <MoodTag mood={walk.mood} />}
               <Tag tone="amber" icon={Trophy} label={t('walks.summary.xp', { xp: XP.walk })} />

@@ -89,7 +89,7 @@ export const walks = {
   mood: { title: 'How does {{name}} seem?', label: 'Mood', save: 'Save walk', skip: 'Save without a mood' },
   summary: {
     title: 'Walk complete',
-    saved: 'Saved to {{name}}’s diary',
+    saved: 'Saved to the diary',
     xp: '+{{xp}} XP',
     open: 'View walk',
     done: 'Done',

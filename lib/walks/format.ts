@@ -1,6 +1,6 @@
 import { t } from '@/i18n';
 
-export const METRES_IN = { km: 1000, mi: 1609.344 } as const;
+const METRES_IN = { km: 1000, mi: 1609.344 } as const;
 export type DistanceUnit = keyof typeof METRES_IN;
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
@@ -35,7 +35,7 @@ const SHORT_UNITS = { km: { name: 'm', metres: 1 }, mi: { name: 'ft', metres: 0.
 
 /** "30 m" or "98 ft" */
 export const formatShortLength = (metres: number, unit: DistanceUnit) =>
-  `${Math.round(metres / SHORT_UNITS[unit].metres)} ${t(`walks.units.${SHORT_UNITS[unit].name}`)}`;
+  `${Math.round(metres / SHORT_UNITS[unit].metres)}\u00a0${t(`walks.units.${SHORT_UNITS[unit].name}`)}`;
 
 /** For a scale bar: the longest of 1, 2, 5, 10, 20 and so on that fits. */
 export function roundLengthWithin(mostM: number, unit: DistanceUnit) {

@@ -2,7 +2,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Marker, Polyline } from 'react-native-maps';
-import { colors, space, tones } from '@/constants/theme';
+import { space, tones } from '@/constants/theme';
 import { t } from '@/i18n';
 import { boundsOf, metresPerDegree, type Place } from '@/lib/walks/geometry';
 import { IconButton } from '../../ui/IconButton';

@@ -24,7 +24,7 @@ interface Props {
 export function WalkMap({ route, markers, live, badge }: Props) {
   const pins = useMemo(() => pinsOf(route, markers ?? [], live), [route, markers, live]);
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, live && styles.live]}>
       {pins.length > 0 ? (
         <PlatformMap route={route} pins={pins} />
       ) : (
@@ -43,16 +43,19 @@ export function WalkMap({ route, markers, live, badge }: Props) {
 const styles = StyleSheet.create({
   frame: {
     flexGrow: 1,
-    minHeight: 220,
+    minHeight: 260,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
+    padding: space.md,
     overflow: 'hidden',
     borderRadius: radii.panel,
     borderWidth: 1,
     borderColor: colors.hairline,
     backgroundColor: colors.well,
   },
+  // It gives way to a notice, so the figures under it stay in view.
+  live: { minHeight: 160 },
   badge: {
     position: 'absolute',
     top: space.stack,
