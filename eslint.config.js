@@ -15,6 +15,22 @@ const barrels = [
   { name: 'date-fns', message: 'Import date-fns/NAME.' },
 ];
 
+// What a browser has and a phone lacks. The types allow both, since the web twins share them.
+const webGlobals = 'window document navigator location localStorage crypto Blob Notification AudioContext';
+const notOnPhones = [
+  ...[
+    'PluralRules',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Segmenter',
+    'DisplayNames',
+    'DurationFormat',
+    'Locale',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...['toSorted', 'fromAsync', 'throwIfAborted'].map((property) => ({ property })),
+  { object: 'AbortSignal' },
+];
+
 module.exports = defineConfig([
   { ignores: ['.cache', '.expo', 'dist', 'android', 'ios'] },
   expo,
@@ -24,6 +40,14 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { zones }],
       'no-restricted-imports': ['error', { paths: barrels }],
+    },
+  },
+  {
+    files: [...layers.slice(1, -1), 'supabase/functions/_shared'].map((layer) => `${layer}/**`),
+    ignores: ['**/*.{web,test}.*', '**/_shared/server/**'],
+    rules: {
+      'no-restricted-globals': ['error', ...webGlobals.split(' ')],
+      'no-restricted-properties': ['error', ...notOnPhones],
     },
   },
   { files: ['lib/**'], rules: { 'no-restricted-imports': ['error', { paths: [...barrels, 'react'] }] } },

@@ -81,7 +81,7 @@ test(
     await addDog(app, 'Pip');
     await finishWalk(app, { marker: 'Pond' });
     await Promise.all([app.text('Badge unlocked: First health entry').waitFor(), logWater(app, '500')]);
-    await expect(app.button(/^Water.*500 ml/)).toBeVisible();
+    await expect(app.button(/^500 ml Water/)).toBeVisible();
     await app.open('Diary');
     await app.press(/^Walk.*Happy.*km in 10 min/);
     await expect(app.text('Pond').first()).toBeVisible();
@@ -104,7 +104,7 @@ test(
     await expect(app.text('No walks yet')).toBeVisible();
     await app.open('Health');
     await expect(app.text('Log your first entry').first()).toBeVisible();
-    await expect(app.button(/^Water.*500 ml/)).toBeHidden();
+    await expect(app.button(/^500 ml Water/)).toBeHidden();
 
     await openSettings(app);
     const { records } = JSON.parse(await downloadExport(app));

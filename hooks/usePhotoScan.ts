@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { SCAN_PHOTO } from '@/constants/limits';
 import { jpegUri, type RawPhoto, shrinkPhoto } from '@/lib/device/photos';
 import type { Dog } from '@/lib/dogs/profile';
-import { observePhoto } from '@/lib/scans/body';
+import { observePhoto } from '@/lib/scans/observe';
 import { useCapture } from '@/stores/capture';
 import { useAnalysis } from './useAnalysis';
 

@@ -2,17 +2,19 @@ import type { Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
+const IN_FRONT = ':not([aria-hidden=true] *, [inert] *)';
+
 /** Uses the web app as an owner would, for journeys and benchmarks. It sees only the screen in front. */
 export class App {
   constructor(readonly page: Page) {}
 
   role = (role: Parameters<Page['getByRole']>[0], name?: Name) =>
-    this.page.getByRole(role, { name, exact: true });
+    this.page.getByRole(role, { name, exact: true }).and(this.page.locator(IN_FRONT));
 
   button = (name: Name) => this.role('button', name);
 
   text = (text: Name) =>
-    this.page.getByText(text, { exact: true }).and(this.page.locator(':visible:not([aria-hidden=true] *)'));
+    this.page.getByText(text, { exact: true }).and(this.page.locator(`:visible${IN_FRONT}`));
 
   field = (label: string) =>
     this.page.getByLabel(label, { exact: true }).and(this.page.locator('input:visible, textarea:visible'));

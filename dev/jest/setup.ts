@@ -11,6 +11,9 @@ jest.mock('@react-native-community/netinfo', () =>
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
+// Hermes has no plural rules, so the catalogue must manage without.
+delete Intl.PluralRules;
+
 // Each test starts as a fresh install.
 beforeEach(async () => {
   Object.assign(sqlite, { path: ':memory:', before() {} });

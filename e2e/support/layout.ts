@@ -27,7 +27,7 @@ export const layoutFaults = (page) =>
   page.evaluate(() => {
     const shown = (selector) =>
       [...document.querySelectorAll(selector)].filter(
-        (element) => element.offsetWidth > 1 && !element.closest('[aria-hidden=true]'),
+        (element) => element.offsetWidth > 1 && !element.closest('[aria-hidden=true], [inert]'),
       );
     const scrollsSideways = (element) =>
       element &&

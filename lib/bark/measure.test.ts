@@ -64,7 +64,7 @@ test('under a second is too short, and a quiet room or a stuck microphone is not
   );
 });
 
-test('whatever is measured can be sent and saved', () => {
+test('whatever is measured can be sent and saved', async () => {
   const share = fc.integer({ min: 0, max: 100 }).map((percent) => percent / 100);
   const sounds = fc.record({
     seconds: fc.constantFrom(1, 1.37, 15),
@@ -80,7 +80,7 @@ test('whatever is measured can be sent and saved', () => {
     barkCuesSchema.parse({ ...measuresSchema.parse(heard.measures), outline: heard.outline });
   };
   fits({ seconds: 15, lengthMs: 40, gapMs: 60 });
-  fc.assert(fc.property(sounds, fits), { numRuns: 15 });
+  await fc.assert(fc.property(sounds, fits), { numRuns: 15 });
 });
 
 describe('real recordings, where they are at hand', () => {

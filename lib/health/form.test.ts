@@ -37,9 +37,9 @@ test.each([
     expect([typed, submit('weight', { kg: typed }, unit).kg]).toEqual([typed, kg]);
 });
 
-test('pounds come back as typed', () => {
+test('pounds come back as typed', async () => {
   const pounds = fc.integer({ min: 111, max: 26455 }).map((hundredths) => hundredths / 100);
-  fc.assert(
+  await fc.assert(
     fc.property(pounds, (lb) => weightIn('lb', submit('weight', { kg: String(lb) }, 'lb').kg) === lb),
     { examples: [[1.11], [264.55]] },
   );

@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import type { Reading } from '@shared/body/reading';
-import { bodyReplySchema } from '@shared/contracts/body';
 import { evidenceSchema } from '@shared/contracts/evidence';
-import { callFunction } from '../backend/functions';
-import type { Dog } from '../dogs/profile';
 import type { Finding } from './scan';
 
 /** What a saved body scan keeps. It is stored as read, so later changes to the rules never rewrite it. */
@@ -11,10 +8,6 @@ export const bodyCuesSchema = evidenceSchema.extend({
   corrected: z.array(evidenceSchema.shape.cues.keyof()),
 });
 export type BodyCues = z.infer<typeof bodyCuesSchema>;
-
-/** The dog's name and photo stay on the phone. */
-export const observePhoto = (imageBase64: string, { breed, earShape, tailShape }: Dog, signal: AbortSignal) =>
-  callFunction('analyze-body', { imageBase64, dog: { breed, earShape, tailShape } }, bodyReplySchema, signal);
 
 /** Null for a reading with no mood, which cannot be saved. */
 export function bodyFinding(

@@ -39,8 +39,8 @@ test('the dog’s name is not read as a hazard', () => {
   expect(triage('Cocoa ate cocoa powder', 'Cocoa')).toBe('poison');
 });
 
-test('no text or name before it hides a plain emergency', () => {
-  fc.assert(
+test('no text or name before it hides a plain emergency', async () => {
+  await fc.assert(
     fc.property(fc.string({ unit: 'binary' }), fc.string(), (noise, name) => {
       expect(triage(`${noise}. He ate rat poison`, `Pip${name}`)).toBe('poison');
     }),

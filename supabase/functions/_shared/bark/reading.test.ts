@@ -30,7 +30,7 @@ test('what was not measured is not described', () => {
   expect(readBark(heard({ pitchHz: 380 })).explanation).toMatch(/^The sound was low\. /);
 });
 
-test('confidence is capped, hungry needs food, and a growl is never friendly', () => {
+test('confidence is capped, hungry needs food, and a growl is never friendly', async () => {
   const barks = fc.record(
     {
       pitchHz: fc.integer({ min: 75, max: 1_200 }),
@@ -50,5 +50,5 @@ test('confidence is capped, hungry needs food, and a growl is never friendly', (
       if (bark.pitchHz < 250) expect(['alert', 'anxious']).toContain(category);
     }
   };
-  fc.assert(fc.property(barks.map(heard), holds), { numRuns: 400 });
+  await fc.assert(fc.property(barks.map(heard), holds), { numRuns: 400 });
 });
