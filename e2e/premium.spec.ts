@@ -2,6 +2,7 @@ import { newLogin } from '../dev/logins';
 import { addAccount, codeFor, setFakeStore, startSignedIn, submitLogin } from './support/account';
 import { sendChat } from './support/chat';
 import { scanPhoto } from './support/scans';
+import { listen } from './support/speaker';
 import { expect, stack, test } from './support/test';
 
 const DAY_MS = 86_400_000;
@@ -15,9 +16,14 @@ test(
       await scanPhoto(app);
       await app.press('Save to diary');
     };
+    const heard = await listen(app.page);
     await app.onboard({ breed: model.mark });
     await app.open('Train', 'Calming');
     await expect(app.button(/locked/)).toHaveCount(9);
+    await app.press(/^Soft rain.*locked$/);
+    await expect(app.button('Subscribe')).toBeVisible();
+    expect(await heard()).toEqual([]);
+    await app.press('Back');
     for (let count = 0; count < 3; count++) await scan();
     expect(await lastModel()).toBe('small');
 
@@ -35,6 +41,8 @@ test(
     await app.open('Train', 'Calming');
     await expect(app.button(/play$/)).toHaveCount(12);
     await expect(app.button(/locked/)).toHaveCount(0);
+    await app.press(/^Soft rain/);
+    await expect.poll(heard).toEqual([{ src: expect.stringContaining('/rain'), sounding: true }]);
     await sendChat(app, 'Why does Pip dig?');
     expect(await lastModel()).toBe('large');
 

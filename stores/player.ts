@@ -36,17 +36,18 @@ function fail() {
   reportSoundFailure();
 }
 
-function tick(playing: boolean) {
+function tick(playing: boolean): void {
   const before = usePlayer.getState();
   // Unlike the date, this clock cannot be set back or forward.
   const now = performance.now();
   const leftMs = before.leftMs === null ? null : before.leftMs - (before.playing ? now - tickedAt : 0);
   tickedAt = now;
   if (leftMs !== null && leftMs <= 0) {
-    unload();
-    return setSleepTimer(before.sleepMinutes);
+    // A pause leaves the track on the lock screen, ready for another round.
+    setSleepTimer(before.sleepMinutes);
+    return pauseCalming();
   }
-  if (sound?.player) sound.player.volume = sleepVolume(leftMs);
+  if (playing && sound?.player) sound.player.volume = sleepVolume(leftMs);
   usePlayer.setState({ playing, leftMs });
 }
 

@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { usePastSessions } from '@/hooks/useClicker';
 import { t } from '@/i18n';
 import type { Dog } from '@/lib/dogs/profile';
-import { deleteSession } from '@/lib/training/records';
+import { deleteSession, SESSIONS_PAGE } from '@/lib/training/records';
 import type { TrainingSession } from '@/lib/training/session';
 import { confirm } from '@/stores/feedback';
 import { Button } from '../ui/Button';
@@ -18,8 +18,6 @@ import { ListRow } from '../ui/ListRow';
 import { PanelHeading, RowsPanel } from '../ui/Panel';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
-
-const PAGE = 20;
 
 export const sessionTime = ({ startedAt }: TrainingSession) =>
   format(startedAt, isThisYear(startedAt) ? 'd MMM, HH:mm' : 'd MMM yyyy');
@@ -49,7 +47,7 @@ function SessionRow({ session }: { session: TrainingSession }) {
 }
 
 export function PastSessions({ dog }: { dog: Dog }) {
-  const [shown, setShown] = useState(PAGE);
+  const [shown, setShown] = useState(SESSIONS_PAGE);
   const sessions = usePastSessions(dog.id, shown + 1);
   return (
     <Column gap="sm" style={styles.section}>
@@ -66,7 +64,11 @@ export function PastSessions({ dog }: { dog: Dog }) {
             <SessionRow key={session.id} session={session} />
           ))}
           {sessions.length > shown && (
-            <Button variant="quiet" label={t('train.clicker.older')} onPress={() => setShown(shown + PAGE)} />
+            <Button
+              variant="quiet"
+              label={t('train.clicker.older')}
+              onPress={() => setShown(shown + SESSIONS_PAGE)}
+            />
           )}
         </RowsPanel>
       ) : (

@@ -10,9 +10,10 @@ import type { Track } from '@/lib/sound/tracks';
 import { setSleepTimer, stopCalming, usePlayer } from '@/stores/player';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Layout';
-import { PillChoice } from '../ui/Pill';
+import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
 import { Artwork } from './Artwork';
+import { Dock } from './Dock';
 
 export function PlayerDock({ track }: { track: Track }) {
   const { state, press } = useTrack(track);
@@ -20,8 +21,8 @@ export function PlayerDock({ track }: { track: Track }) {
   const sleepMinutes = usePlayer((player) => player.sleepMinutes);
   const left = usePlayer(({ leftMs }) => (leftMs === null ? null : countdown(leftMs)));
   return (
-    <Column gap="xs" style={styles.dock}>
-      <Row gap="stack" style={styles.track}>
+    <Dock>
+      <Row gap="stack">
         <Artwork track={track} />
         <Column grow gap="none">
           <Text variant="strong">{t(`train.calming.tracks.${track}.title`)}</Text>
@@ -40,7 +41,7 @@ export function PlayerDock({ track }: { track: Track }) {
           <IconButton icon={X} label={t('train.calming.close')} onPress={stopCalming} style={styles.close} />
         </Row>
       </Row>
-      <PillChoice
+      <Segmented
         label={t('train.calming.timer')}
         choices={[
           { value: null, label: t('train.calming.off') },
@@ -49,23 +50,11 @@ export function PlayerDock({ track }: { track: Track }) {
         value={sleepMinutes}
         onChange={setSleepTimer}
       />
-    </Column>
+    </Dock>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: {
-    alignItems: 'center',
-    paddingTop: space.md,
-    paddingBottom: space.sm,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.line,
-    backgroundColor: colors.sheet,
-  },
-  track: { alignSelf: 'stretch', paddingLeft: space.gutter, paddingRight: space.sm },
   play: { borderRadius: radii.round },
-  close: { backgroundColor: colors.sheet },
+  close: { marginRight: -space.sm, backgroundColor: colors.sheet },
 });

@@ -2,14 +2,15 @@ import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { colors, radii, space, tones } from '@/constants/theme';
+import { colors, radii, tones } from '@/constants/theme';
 import type { useWhistle } from '@/hooks/useWhistle';
 import { t } from '@/i18n';
 import { WHISTLE_SECONDS } from '@/lib/sound/whistle';
 import { Icon } from '../ui/Icon';
-import { Column, Row } from '../ui/Layout';
+import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { Dock } from './Dock';
 
 const SIZE = 96;
 const RADIUS = 46;
@@ -21,7 +22,7 @@ const RING = { d: `M${SIZE / 2} 2${half(2)}${half(-2)}`, fill: 'none', strokeWid
 export function WhistleButton({ sounding, playable, secondsLeft, toggle }: ReturnType<typeof useWhistle>) {
   const tone = sounding ? 'teal' : undefined;
   return (
-    <Column gap="sm" style={styles.dock}>
+    <Dock>
       <Row gap="md">
         <Text variant="capitals" tone={tone} grow style={styles.state}>
           {t(sounding ? 'train.whistle.sounding' : 'train.whistle.silent')}
@@ -57,12 +58,11 @@ export function WhistleButton({ sounding, playable, secondsLeft, toggle }: Retur
       <Text variant="supporting" centred>
         {t('train.whistle.advice')}
       </Text>
-    </Column>
+    </Dock>
   );
 }
 
 const styles = StyleSheet.create({
-  dock: { paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.stack },
   state: { textAlign: 'right' },
   centre: { alignItems: 'center', justifyContent: 'center' },
   ring: { width: SIZE, height: SIZE },

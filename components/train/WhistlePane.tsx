@@ -4,6 +4,7 @@ import Volume1 from 'lucide-react-native/icons/volume-1';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import VolumeX from 'lucide-react-native/icons/volume-x';
 import { StyleSheet } from 'react-native';
+import { space } from '@/constants/theme';
 import { useWhistle } from '@/hooks/useWhistle';
 import { t } from '@/i18n';
 import { WHISTLE_HZ, WHISTLE_MODES, WHISTLE_PRESETS } from '@/lib/sound/whistle';
@@ -87,4 +88,5 @@ export function WhistlePane() {
   );
 }
 
-const styles = StyleSheet.create({ presets: { alignItems: 'center', marginHorizontal: -12 } });
+// The margin keeps the three presets on one line on the narrowest phones.
+const styles = StyleSheet.create({ presets: { alignItems: 'center', marginHorizontal: -space.xs } });

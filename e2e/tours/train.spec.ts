@@ -12,6 +12,14 @@ tour('train', async ({ app, stop }) => {
   await app.text('Too high to play').waitFor();
   await stop('whistle-too-high');
 
+  await app.open('Calming');
+  await app.text('Warm noise').waitFor();
+  await stop('calming');
+  await app.press(/^Slow piano/);
+  await app.choose('30 min');
+  await app.text('Deep sleep').scrollIntoViewIfNeeded();
+  await stop('calming-playing');
+
   await app.open('Clicker');
   await app.text('No sessions yet').waitFor();
   await stop('clicker-empty');
@@ -31,12 +39,4 @@ tour('train', async ({ app, stop }) => {
     .last()
     .scrollIntoViewIfNeeded();
   await stop('clicker-sessions');
-
-  await app.open('Calming');
-  await app.text('Warm noise').waitFor();
-  await stop('calming');
-  await app.press(/^Slow piano/);
-  await app.choose('30 min');
-  await app.text('Deep sleep').scrollIntoViewIfNeeded();
-  await stop('calming-playing');
 });

@@ -2,6 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { read, type Sql, write } from '../db';
 import type { TrainingSession } from './session';
 
+export const SESSIONS_PAGE = 20;
+
 const findOpen = (sql: Sql, dogId: string) =>
   sql.get<TrainingSession>(
     'SELECT * FROM training_sessions WHERE dogId = ? AND endedAt IS NULL ORDER BY startedAt DESC LIMIT 1',
