@@ -111,7 +111,18 @@ export function heartbeat(random: Random) {
     { at: 0.52, hz: 84, level: 0.7 },
   ]);
   const flow = shape(noise(random, 120, 420), (time) => 0.6 + 0.4 * swell(time, SECONDS));
-  return mix([filter(beats, 'low', 500), 1], [flow, 0.35]);
+  // Rounding off the peaks lets it be as loud as the other tracks without clipping.
+  return mix(
+    [
+      filter(
+        beats.map((sample) => Math.tanh(2 * sample)),
+        'low',
+        500,
+      ),
+      1,
+    ],
+    [flow, 0.35],
+  );
 }
 
 export function breath(random: Random) {
