@@ -1,4 +1,4 @@
-import { stroller, strollFixes } from '../../dev/walks/stroll';
+import { northOf, stroller, strollFixes } from '../../dev/walks/stroll';
 
 /** Chooses where the stand-in gets its fixes, for this page and after a reload. */
 export async function takeLocationFrom(page, source) {
@@ -8,9 +8,8 @@ export async function takeLocationFrom(page, source) {
 }
 
 /** Starts a walk from any tab. The page's clock then stands still, except as the walker moves it. */
-export async function startWalk(app) {
+export async function startWalk(app, advance = stroller()) {
   const { page } = app;
-  const advance = stroller();
   let now = await page.evaluate(() => Date.now());
   const send = (fixes) => page.evaluate((batch) => globalThis.sendFixes(batch), fixes);
   const wait = (seconds) => page.clock.setFixedTime((now += 1000 * seconds));
@@ -30,10 +29,8 @@ export async function startWalk(app) {
       await send(fixes);
     },
     /** One fix, a moment from now and some way north of the walker. */
-    stray({ northM, accuracyM, afterS = 0 }) {
-      const { lat, lng } = advance(0);
-      return send([{ lat: lat + northM / 111_320, lng, accuracyM, t: now + 1000 * afterS }]);
-    },
+    stray: ({ northM, accuracyM, afterS = 0 }) =>
+      send([{ ...northOf(advance(0), northM), accuracyM, t: now + 1000 * afterS }]),
   };
 }
 
