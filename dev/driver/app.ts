@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { FileChooser, Page } from '@playwright/test';
 
 type Name = string | RegExp;
 
@@ -23,6 +23,12 @@ export class App {
   press = (name: Name) => this.button(name).last().click();
 
   choose = (name: Name) => this.role('radio', name).last().click();
+
+  async chooseFile(button: Name, file: Parameters<FileChooser['setFiles']>[0]) {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.press(button);
+    await (await chooser).setFiles(file);
+  }
 
   /** Opens a tab, and then a section of it. */
   async open(...tabs: string[]) {

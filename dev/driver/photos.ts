@@ -49,7 +49,5 @@ export async function largePhotos(): Promise<string[]> {
 
 export async function choosePhoto(app: App, file: Parameters<FileChooser['setFiles']>[0]) {
   await app.open('Translate');
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.press('Choose a photo');
-  await (await chooser).setFiles(file);
+  await app.chooseFile('Choose a photo', file);
 }

@@ -8,11 +8,10 @@ export async function openSettings(app) {
 
 /** From Settings. `file` is the file's text, or `{ path }`. */
 export async function chooseExport(app, file) {
-  const chooser = app.page.waitForEvent('filechooser');
-  await app.press(/^Import from a file/);
-  await (
-    await chooser
-  ).setFiles(file.path ?? { name: 'pawlance.json', mimeType: 'application/json', buffer: Buffer.from(file) });
+  await app.chooseFile(
+    /^Import from a file/,
+    file.path ?? { name: 'pawlance.json', mimeType: 'application/json', buffer: Buffer.from(file) },
+  );
 }
 
 export async function importExport(app, text) {
