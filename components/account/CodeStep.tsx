@@ -27,7 +27,6 @@ export function CodeStep({
       attempt={attempt}
     >
       <Intro
-        mood="alert"
         title={t('account.code.heading')}
         message={t(`account.code.sent.${challenge.purpose}`, { email: challenge.email })}
       />

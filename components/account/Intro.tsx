@@ -13,7 +13,8 @@ const ROOM_FOR_FIGURE = 350;
 interface Props {
   title: string;
   message: string;
-  mood: Mood;
+  /** The figure's pose. Without one there is no figure. */
+  mood?: Mood;
   tone?: Tone;
 }
 
@@ -28,7 +29,7 @@ export function Intro({ title, message, mood, tone }: Props) {
         </Text>
         <Text variant="supporting">{message}</Text>
       </Column>
-      {width / fontScale >= ROOM_FOR_FIGURE && <DogFigure cues={TYPICAL_CUES[mood]} width={112} />}
+      {mood && width / fontScale >= ROOM_FOR_FIGURE && <DogFigure cues={TYPICAL_CUES[mood]} width={112} />}
     </Panel>
   );
 }

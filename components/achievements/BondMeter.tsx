@@ -9,7 +9,7 @@ export function BondMeter({ xp, large }: { xp: number; large?: boolean }) {
   const label = t('achievements.level', { level });
   return (
     <Column gap={large ? 'sm' : 'xs'}>
-      <Row wrap spread gap="none" align="baseline">
+      <Row wrap spread gap={large ? 'sm' : 'none'} align="baseline">
         <Text variant={large ? 'title' : 'supporting'} tone="amber">
           {label}
         </Text>

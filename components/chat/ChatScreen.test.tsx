@@ -52,7 +52,7 @@ test('an emergency does not wait for the reply before it', async () => {
 
 test.each([
   ['cannot be stored', 'He ate rat poison', /That was not saved/],
-  ['is too long', `${'Long story. '.repeat(200)}He ate rat poison`, /2000 characters or fewer/],
+  ['is too long', `${'Long story. '.repeat(200)}He ate rat poison`, /2,000 characters or fewer/],
 ])('an emergency that %s still gets the banner, and keeps its text', async (_, text, reason) => {
   await openApp('/chat');
   failNext(/INSERT INTO chat_messages/);

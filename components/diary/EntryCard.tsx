@@ -47,7 +47,7 @@ export const EntryCard = memo(function EntryCard({ entry, onEditNote }: Props) {
         <Text>
           {t('diary.walked', {
             distance: formatDistance(walk.distanceM, unit),
-            duration: formatDuration(walk.durationS),
+            duration: formatDuration(walk.movingS),
           })}
         </Text>
       )}

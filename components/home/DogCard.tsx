@@ -36,7 +36,12 @@ export function DogCard({ dog }: { dog: Dog }) {
         </Touchable>
         <Column grow gap="sm">
           <Column gap="none">
-            <Text variant={dog.name.length > SHORT_NAME ? 'heading' : 'title'} role="heading" aria-level={2}>
+            <Text
+              variant={dog.name.length > SHORT_NAME ? 'heading' : 'title'}
+              role="heading"
+              aria-level={2}
+              maxFontSizeMultiplier={1.4}
+            >
               {dog.name}
             </Text>
             {about ? <Text variant="supporting">{about}</Text> : null}

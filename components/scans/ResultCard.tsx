@@ -23,6 +23,7 @@ export function ResultCard({ finding, summary, pose, anatomy }: Props) {
   const clear = isClear(finding);
   const mood = t(`common.moods.${finding.result}`);
   const verdict = clear ? mood : t('scans.unclear');
+  const oneWord = !verdict.includes(' ');
   const confidence = t('scans.confidence', { percent: Math.round(finding.confidence * 100) });
   useAnnounce(`${verdict}, ${confidence}`);
 
@@ -35,8 +36,13 @@ export function ResultCard({ finding, summary, pose, anatomy }: Props) {
         </Text>
       </Row>
       <Row wrap spread gap="none">
-        <Column gap="none" style={clear ? styles.word : styles.sentence}>
-          <Text variant={clear ? 'hero' : 'title'} role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
+        <Column gap="none" style={oneWord ? styles.word : styles.sentence}>
+          <Text
+            variant={oneWord ? 'hero' : 'title'}
+            role="heading"
+            aria-level={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {verdict}
           </Text>
           <Text variant="supporting">{clear ? summary : t('scans.leans', { mood })}</Text>

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     borderRadius: radii.control,
     borderWidth: 1,
-    borderColor: colors.hairline,
+    borderColor: colors.line,
     backgroundColor: colors.panel,
   },
   target: { flexGrow: 1, minHeight: sizes.touch, minWidth: sizes.control, padding: 3 },

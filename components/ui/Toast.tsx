@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useEffect, useEffectEvent } from 'react';
 import { Animated, StyleSheet } from 'react-native';
-import { colors, radii, sizes, space, tones } from '@/constants/theme';
+import { space } from '@/constants/theme';
 import { useAnnounce } from './announce';
 import { Icon } from './Icon';
 import { useSpring } from './motion';
@@ -32,7 +32,7 @@ export function Toast({ message, tone, onDone }: Props) {
   }, [ms]);
 
   return (
-    <Animated.View role="alert" style={[styles.toast, { opacity, borderColor: tones[tone].outline }]}>
+    <Animated.View role="alert" style={[styles.toast, { opacity }]}>
       <Icon icon={icon} tone={tone} size={18} />
       <Text style={styles.text}>{message}</Text>
     </Animated.View>
@@ -40,16 +40,6 @@ export function Toast({ message, tone, onDone }: Props) {
 }
 
 const styles = StyleSheet.create({
-  toast: {
-    maxWidth: sizes.column,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.stack,
-    borderRadius: radii.control,
-    borderWidth: 1,
-    backgroundColor: colors.pressed,
-  },
+  toast: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   text: { fontSize: 14, lineHeight: 20 },
 });

@@ -12,7 +12,7 @@ export const common = {
   notSet: 'Not set',
   retry: 'Retry',
   save: 'Save',
-  tooLong: 'Use {{max}} characters or fewer.',
+  tooLong: 'Use {{max, number}} characters or fewer.',
   discard: 'Discard',
   keep: 'Keep it',
   discardTitle: 'Discard your changes?',

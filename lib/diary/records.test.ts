@@ -35,7 +35,7 @@ test('a row carries its scan’s flags and source, or its walk’s figures', asy
   expect(await diaryPage(id, null)).toMatchObject([
     { scan: { kind: 'body', source: 'demo', flags }, walk: null },
     { scan: { kind: 'bark', flags: undefined } },
-    { scan: null, walk: { distanceM: 2000, durationS: 1800 } },
+    { scan: null, walk: { distanceM: 2000, movingS: 1800 } },
   ]);
 });
 

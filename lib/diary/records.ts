@@ -11,7 +11,7 @@ export const PAGE_SIZE = 30;
 /** An entry, with what its row shows of the scan or the walk behind it. */
 export interface DiaryRow extends DiaryEntry {
   scan: (Pick<Scan, 'kind' | 'result' | 'confidence' | 'explanation' | 'source'> & { flags?: Flags }) | null;
-  walk: { distanceM: number; durationS: number } | null;
+  walk: { distanceM: number; movingS: number } | null;
 }
 
 /** Entries can share a moment, so the id completes a place in the diary. */
@@ -29,14 +29,14 @@ function toRow({
   source,
   flags,
   distanceM,
-  durationS,
+  movingS,
   ...entry
 }: Joined): DiaryRow {
   const raised = flags ? evidenceSchema.shape.flags.safeParse(JSON.parse(flags)).data : undefined;
   return {
     ...entry,
     scan: entry.type === 'scan' ? { kind, result, confidence, explanation, source, flags: raised } : null,
-    walk: entry.type === 'walk' ? { distanceM, durationS } : null,
+    walk: entry.type === 'walk' ? { distanceM, movingS } : null,
   };
 }
 
@@ -44,7 +44,7 @@ async function selectRows(dogId: string, clauses: string, ...values: SqlValue[])
   const rows = await read((sql) =>
     sql.all<Joined>(
       `SELECT e.*, s.kind, s.result, s.confidence, s.explanation, s.source, s.cues -> '$.flags' AS flags,
-         w.distanceM, w.durationS
+         w.distanceM, w.movingS
        FROM diary_entries e LEFT JOIN scans s ON s.id = e.refId LEFT JOIN walks w ON w.id = e.refId
        WHERE e.dogId = ? ${clauses}`,
       dogId,
