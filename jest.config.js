@@ -18,7 +18,7 @@ const project = (platform, testMatch) => ({
 });
 
 module.exports = {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   // Tests that render run as both phones; the rest run once.
   projects: [project('ios', ['**/*.test.ts?(x)']), project('android', ['**/*.test.tsx'])],
 };

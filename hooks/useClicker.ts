@@ -1,9 +1,8 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { useEffect, useRef } from 'react';
 import { t } from '@/i18n';
 import { openClicker } from '@/lib/device/clicker';
-import { addClick, openSession, pastSessions } from '@/lib/training/records';
+import { addClick, openSession } from '@/lib/training/records';
 import { toast } from '@/stores/feedback';
 import { reportSoundFailure } from '@/stores/player';
 import { useOnShow } from './navigation';
@@ -34,11 +33,3 @@ export function useClicker(dogId: string) {
 
   return { session, click };
 }
-
-/** The rows on show stay there while a longer list loads. */
-export const usePastSessions = (dogId: string, limit: number) =>
-  useQuery({
-    queryKey: ['training', dogId, limit],
-    queryFn: () => pastSessions(dogId, limit),
-    placeholderData: keepPreviousData,
-  }).data;

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import type { z } from 'zod';
+import { confirmDiscard } from './navigation';
 import { useAction } from './useAction';
 
 /** A draft checked by one schema. Errors show after the first try to save, and a failed save keeps the draft. */
@@ -24,13 +25,17 @@ export function useForm<Draft extends object, Valid>(
     return checked.success;
   });
 
+  const changed = (Object.keys(values) as (keyof Draft)[]).some((field) => values[field] !== start[field]);
+
   return {
     values,
     errors,
     /** True once saved. */
     submit,
     busy,
-    changed: (Object.keys(values) as (keyof Draft)[]).some((field) => values[field] !== start[field]),
+    changed,
+    /** Closes the form, asking first if that would lose changes. */
+    abandon: async (close: () => void) => (!changed || (await confirmDiscard())) && close(),
     set: (changes: Partial<Draft>) => setValues((current) => ({ ...current, ...changes })),
   };
 }

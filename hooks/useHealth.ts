@@ -7,7 +7,6 @@ import { deleteHealthEntry, recentEntries, saveHealthEntry } from '@/lib/health/
 import { XP } from '@/lib/progress/xp';
 import { toast } from '@/stores/feedback';
 import { useSettings } from '@/stores/settings';
-import { confirmDiscard } from './navigation';
 import { useAction } from './useAction';
 import { useDelete } from './useDelete';
 import { useForm } from './useForm';
@@ -59,10 +58,6 @@ export function useEntryForm({ id, dogId, type, offered = {}, edited, close }: O
     },
   );
 
-  async function dismiss() {
-    if (!form.changed || (await confirmDiscard())) close();
-  }
-
-  return { ...form, type, unit, remove, dismiss };
+  return { ...form, type, unit, remove, dismiss: () => form.abandon(close) };
 }
 export type EntryForm = ReturnType<typeof useEntryForm>;

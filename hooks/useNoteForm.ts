@@ -6,7 +6,6 @@ import { type Note, noteSchema } from '@/lib/diary/note';
 import { deleteNote, saveNote } from '@/lib/diary/records';
 import { XP } from '@/lib/progress/xp';
 import { toast } from '@/stores/feedback';
-import { confirmDiscard } from './navigation';
 import { useDelete } from './useDelete';
 import { useForm } from './useForm';
 
@@ -29,9 +28,5 @@ export function useNoteForm(dogId: string, entry: DiaryEntry | undefined, onDone
     },
   );
 
-  async function close() {
-    if (!form.changed || (await confirmDiscard())) onDone();
-  }
-
-  return { ...form, remove, close };
+  return { ...form, remove, close: () => form.abandon(onDone) };
 }

@@ -1,25 +1,22 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { kindOfFailure } from '@/lib/failure';
 import { listWalks, WALKS_PER_PAGE, weekOfWalks } from '@/lib/walks/records';
-import type { Walk } from '@/lib/walks/walk';
+import type { CompletedWalk, Walk } from '@/lib/walks/walk';
 import { useSettings } from '@/stores/settings';
 import { useOnShow } from './navigation';
 import { useAction } from './useAction';
 import { useActiveDog, useDogs } from './useDogs';
+import { useRecordPages } from './useRecordPages';
 import { useRecords } from './useRecords';
 
 export const useDistanceUnit = () => useSettings((settings) => settings.distanceUnit);
 
 export function useWalkHistory(dogId: string) {
   const week = useRecords(['walk-week', dogId], () => weekOfWalks(dogId));
-  const { data, fetchNextPage } = useInfiniteQuery({
-    queryKey: ['walks', dogId],
-    queryFn: ({ pageParam }) => listWalks(dogId, pageParam),
-    initialPageParam: 0,
-    getNextPageParam: (last, pages) => (last.length < WALKS_PER_PAGE ? null : pages.length),
-  });
-  return { week, walks: data?.pages.flat(), loadMore: () => void fetchNextPage({ cancelRefetch: false }) };
+  const { rows: walks, loadMore } = useRecordPages<CompletedWalk>(['walks', dogId], WALKS_PER_PAGE, (after) =>
+    listWalks(dogId, after),
+  );
+  return { week, walks, loadMore };
 }
 
 /** A walk stays with the dog that it began with. */

@@ -7,6 +7,7 @@ import {
   stopTracking,
 } from '@/lib/device/location';
 import type { DiaryMood } from '@/lib/diary/entry';
+import { makeQueue } from '@/lib/queue';
 import type { Fix } from '@/lib/walks/odometer';
 import { Recorder } from '@/lib/walks/recorder';
 import { deleteWalk } from '@/lib/walks/records';
@@ -44,7 +45,7 @@ const freshTracking = (): Tracking => ({
 
 let recorder: Recorder | null = null;
 let tracking = freshTracking();
-let queue: Promise<unknown> = Promise.resolve();
+const inTurn = makeQueue();
 
 function publish() {
   if (!recorder) return useLiveWalk.setState(null, true);
@@ -64,13 +65,11 @@ async function reopen() {
 }
 
 /** Taps and fixes take turns, and the first of them finds any walk that was left unfinished. */
-function step(work: () => Promise<unknown>): Promise<unknown> {
-  async function run() {
+const step = (work: () => Promise<unknown>) =>
+  inTurn(async () => {
     if (useLiveWalk.getState() === undefined) await reopen();
     await work().finally(publish);
-  }
-  return (queue = queue.then(run, run));
-}
+  });
 
 /** A walk that cannot be tracked waits, paused, rather than run its clock. */
 async function track() {

@@ -2,10 +2,10 @@ import { format } from 'date-fns/format';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
-import { useChatPages } from '@/hooks/useChatPages';
+import { useGrowingList } from '@/hooks/useGrowingList';
 import { useDelete } from '@/hooks/useDelete';
 import { t } from '@/i18n';
-import { type Conversation, deleteConversation, listConversations } from '@/lib/chat/records';
+import { type Conversation, deleteConversation, listConversations, PAGE_SIZE } from '@/lib/chat/records';
 import { toast } from '@/stores/feedback';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -28,7 +28,7 @@ interface Props {
 const dateOf = ({ lastAt }: Conversation) => format(lastAt, 'd MMM yyyy, HH:mm');
 
 export function EarlierChats({ dogId, openId, onOpen, onClose }: Props) {
-  const { rows, showMore } = useChatPages(['chat', 'conversations', dogId], (count) =>
+  const { rows, showMore } = useGrowingList(['chat', 'conversations', dogId], PAGE_SIZE, (count) =>
     listConversations(dogId, count),
   );
 

@@ -1,8 +1,8 @@
 import { type ComponentRef, Fragment, useRef } from 'react';
 import type { LayoutChangeEvent, ScrollView } from 'react-native';
-import { useChatPages } from '@/hooks/useChatPages';
+import { useGrowingList } from '@/hooks/useGrowingList';
 import { t } from '@/i18n';
-import { latestMessages } from '@/lib/chat/records';
+import { latestMessages, PAGE_SIZE } from '@/lib/chat/records';
 import type { Dog } from '@/lib/dogs/profile';
 import { Button } from '../ui/Button';
 import { Column } from '../ui/Layout';
@@ -35,7 +35,7 @@ function useFollowAnswer() {
 
 export function Messages({ dog, conversationId }: { dog: Dog; conversationId: string }) {
   const thread = { dogId: dog.id, conversationId };
-  const { rows, showMore } = useChatPages(['chat', 'messages', thread], (count) =>
+  const { rows, showMore } = useGrowingList(['chat', 'messages', thread], PAGE_SIZE, (count) =>
     latestMessages(thread, count),
   );
   const { scroller, follow } = useFollowAnswer();

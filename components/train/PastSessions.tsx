@@ -1,16 +1,14 @@
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
-import { useAction } from '@/hooks/useAction';
-import { usePastSessions } from '@/hooks/useClicker';
+import { useDelete } from '@/hooks/useDelete';
+import { useGrowingList } from '@/hooks/useGrowingList';
 import { t } from '@/i18n';
 import type { Dog } from '@/lib/dogs/profile';
-import { deleteSession, SESSIONS_PAGE } from '@/lib/training/records';
+import { deleteSession, pastSessions, SESSIONS_PAGE } from '@/lib/training/records';
 import type { TrainingSession } from '@/lib/training/session';
-import { confirm } from '@/stores/feedback';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Column } from '../ui/Layout';
@@ -24,15 +22,13 @@ export const sessionTime = ({ startedAt }: TrainingSession) =>
 
 function SessionRow({ session }: { session: TrainingSession }) {
   const time = sessionTime(session);
-  const remove = useAction(async () => {
-    const sure = await confirm({
+  const remove = useDelete(
+    {
       title: t('train.clicker.deleteTitle'),
       message: t('train.clicker.deleteMessage', { time }),
-      confirmLabel: t('common.delete'),
-      destructive: true,
-    });
-    if (sure) await deleteSession(session.id);
-  });
+    },
+    () => deleteSession(session.id),
+  );
   return (
     <ListRow label={session.cue ?? t('train.clicker.noCue')} detail={time}>
       <Text variant="figure">{t('train.clicker.clicks', { count: session.clicks })}</Text>
@@ -47,8 +43,9 @@ function SessionRow({ session }: { session: TrainingSession }) {
 }
 
 export function PastSessions({ dog }: { dog: Dog }) {
-  const [shown, setShown] = useState(SESSIONS_PAGE);
-  const sessions = usePastSessions(dog.id, shown + 1);
+  const { rows: sessions, showMore } = useGrowingList(['training', dog.id], SESSIONS_PAGE, (count) =>
+    pastSessions(dog.id, count),
+  );
   return (
     <Column gap="sm" style={styles.section}>
       <PanelHeading label={t('train.clicker.past')} />
@@ -60,16 +57,10 @@ export function PastSessions({ dog }: { dog: Dog }) {
               detail={t('train.clicker.noneAdvice', { name: dog.name })}
             />
           )}
-          {sessions.slice(0, shown).map((session) => (
+          {sessions.map((session) => (
             <SessionRow key={session.id} session={session} />
           ))}
-          {sessions.length > shown && (
-            <Button
-              variant="quiet"
-              label={t('train.clicker.older')}
-              onPress={() => setShown(shown + SESSIONS_PAGE)}
-            />
-          )}
+          {showMore && <Button variant="quiet" label={t('train.clicker.older')} onPress={showMore} />}
         </RowsPanel>
       ) : (
         <Skeleton heights={[76]} />

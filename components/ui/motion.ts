@@ -1,7 +1,7 @@
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { AccessibilityInfo, Animated, Platform } from 'react-native';
 
-export const NATIVE_DRIVER = Platform.OS !== 'web';
+const NATIVE_DRIVER = Platform.OS !== 'web';
 
 let reduced = false;
 const listeners = new Set<() => void>();

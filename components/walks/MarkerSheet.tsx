@@ -1,10 +1,8 @@
-import { confirmDiscard } from '@/hooks/navigation';
-import { useAction } from '@/hooks/useAction';
+import { useDelete } from '@/hooks/useDelete';
 import { useForm } from '@/hooks/useForm';
 import { t } from '@/i18n';
 import { deleteMarker, saveMarker } from '@/lib/walks/records';
 import { type Marker, markerSchema } from '@/lib/walks/walk';
-import { confirm } from '@/stores/feedback';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 import { PillChoice } from '../ui/Pill';
@@ -25,17 +23,22 @@ interface Props {
 export function MarkerSheet({ marker, saved, onClose }: Props) {
   const form = useForm(markerSchema, marker, (valid) => saveMarker(valid).then(onClose));
   const setLabel = (label: string) => form.set({ label });
-  const remove = useAction(async () => {
-    const question = { title: t('walks.marker.removeTitle'), message: t('walks.marker.removeMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('walks.marker.remove'), destructive: true }))) return;
-    await deleteMarker(marker.id);
-    onClose();
-  });
+  const remove = useDelete(
+    {
+      title: t('walks.marker.removeTitle'),
+      message: t('walks.marker.removeMessage'),
+      confirmLabel: t('walks.marker.remove'),
+    },
+    async () => {
+      await deleteMarker(marker.id);
+      onClose();
+    },
+  );
 
   return (
     <Sheet
       title={t(saved ? 'walks.marker.edit' : 'walks.marker.new')}
-      onClose={async () => (!form.changed || (await confirmDiscard())) && onClose()}
+      onClose={() => form.abandon(onClose)}
       footer={
         <>
           <Button label={t('walks.marker.save')} busy={form.busy} onPress={form.submit} />

@@ -3,13 +3,13 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { goBack } from '@/hooks/navigation';
-import { useAction } from '@/hooks/useAction';
+import { useDelete } from '@/hooks/useDelete';
 import { t } from '@/i18n';
 import { clockTime } from '@/lib/days';
 import { formatDuration } from '@/lib/walks/format';
 import { deleteWalk } from '@/lib/walks/records';
 import type { Marker } from '@/lib/walks/walk';
-import { confirm, toast } from '@/stores/feedback';
+import { toast } from '@/stores/feedback';
 import { MoodTag } from '../scans/MoodTag';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -25,13 +25,14 @@ import { WalkFigures } from './WalkFigures';
 
 function Detail({ walk, route, markers, dog }: SavedWalkProps) {
   const [edited, setEdited] = useState<Marker | null>(null);
-  const remove = useAction(async () => {
-    const question = { title: t('walks.detail.deleteTitle'), message: t('walks.detail.deleteMessage') };
-    if (!(await confirm({ ...question, confirmLabel: t('common.delete'), destructive: true }))) return;
-    await deleteWalk(walk.id);
-    toast(t('walks.detail.deleted'));
-    goBack();
-  });
+  const remove = useDelete(
+    { title: t('walks.detail.deleteTitle'), message: t('walks.detail.deleteMessage') },
+    async () => {
+      await deleteWalk(walk.id);
+      toast(t('walks.detail.deleted'));
+      goBack();
+    },
+  );
 
   const pausedS = walk.durationS - walk.movingS;
   const about = [

@@ -1,5 +1,5 @@
 import { computeDestinationPoint } from 'geolib';
-import { metresBetween, type Place } from '@/lib/walks/geometry';
+import { lengthOf, type Place } from '@/lib/walks/geometry';
 
 /** Open grass in Phoenix Park, Dublin, where a loop crosses no building. */
 const PARK = { latitude: 53.3555, longitude: -6.3335 };
@@ -29,9 +29,5 @@ export function parkLoop(minutes: number, random: () => number) {
     );
     return { lat: latitude, lng: longitude };
   });
-  const distanceM = line.reduce(
-    (sum, place, index) => sum + metresBetween(line[index - 1] ?? place, place),
-    0,
-  );
-  return { line, distanceM };
+  return { line, distanceM: lengthOf(line) };
 }

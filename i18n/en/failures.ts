@@ -2,7 +2,6 @@ import { accountFailures } from './account';
 import { backupFailures } from './backup';
 import { barkFailures } from './bark';
 import { premiumFailures } from './premium';
-import { trainFailures } from './train';
 import { walksFailures } from './walks';
 
 export const failures = {
@@ -10,7 +9,6 @@ export const failures = {
   ...backupFailures,
   ...barkFailures,
   ...premiumFailures,
-  ...trainFailures,
   ...walksFailures,
   offline: { title: 'You are offline', advice: 'Connect to the internet, then try again.' },
   unreachable: { title: 'The service cannot be reached', advice: 'Check your connection, then try again.' },

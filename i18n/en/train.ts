@@ -78,5 +78,3 @@ export const train = {
     left: '{{left}} left',
   },
 };
-
-export const trainFailures = {};

@@ -1,10 +1,11 @@
 // The only module that sets the phone's audio mode.
 import { type AudioMode, setAudioModeAsync } from 'expo-audio';
+import { makeQueue } from '../queue';
 
 type Use = 'recording' | 'playback' | 'whistle' | 'click' | 'calming';
 
 const holders = new Set<{ use: Use; interrupt?: () => void }>();
-let applied: Promise<void> = Promise.resolve();
+const inTurn = makeQueue();
 
 const inUse = (wanted: Use) => [...holders].some(({ use }) => use === wanted);
 
@@ -24,7 +25,7 @@ function currentMode(): AudioMode {
 }
 
 const apply = (changes?: Partial<AudioMode>) =>
-  (applied = applied.catch(() => {}).then(() => setAudioModeAsync({ ...currentMode(), ...changes })));
+  inTurn(() => setAudioModeAsync({ ...currentMode(), ...changes }));
 
 /** On iOS a change of mode would take the session from an open microphone, so it waits for the recording's end. */
 async function applyFor(use: Use) {

@@ -1,6 +1,7 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { t } from '@/i18n';
+import { makeQueue } from '../queue';
 import { type Alarm, alarmsFor, type Reminder } from '../reminders/plan';
 
 export interface ReminderListeners {
@@ -15,8 +16,7 @@ const channelId = 'walk-reminder';
 const { CALENDAR, DAILY, DATE, WEEKLY } = Notifications.SchedulableTriggerInputTypes;
 
 // Replacing a schedule takes many calls, and two replacements must not interleave.
-let queue = Promise.resolve();
-const inTurn = (work: () => Promise<void>) => (queue = queue.then(work, work));
+const inTurn = makeQueue();
 
 const openChannel = () =>
   Notifications.setNotificationChannelAsync(channelId, {

@@ -34,7 +34,8 @@ test('history comes a page at a time, newest first, without the unfinished walk'
   const times = Array.from({ length: WALKS_PER_PAGE + 2 }, (_, index) => at('2027-10-31T09:00') - index);
   for (const time of times) await addWalk(dog, time);
   await Recorder.start(dog.id);
-  const pages = [await listWalks(dog.id, 0), await listWalks(dog.id, 1)];
+  const pages = [await listWalks(dog.id)];
+  pages.push(await listWalks(dog.id, pages[0].at(-1)));
   expect(pages[1]).toHaveLength(2);
   expect(pages.flat().map(({ endedAt }) => endedAt)).toEqual(times);
 });

@@ -9,13 +9,14 @@ import type { CompletedWalk, Marker } from './walk';
 export const WALKS_PER_PAGE = 30;
 
 /** Newest first. */
-export const listWalks = (dogId: string, page: number) =>
+export const listWalks = (dogId: string, after?: CompletedWalk) =>
   read((sql) =>
     sql.all<CompletedWalk>(
-      'SELECT * FROM walks WHERE dogId = ? AND endedAt IS NOT NULL ORDER BY endedAt DESC LIMIT ? OFFSET ?',
+      'SELECT * FROM walks WHERE dogId = ? AND (endedAt, id) < (?, ?) ORDER BY endedAt DESC, id DESC LIMIT ?',
       dogId,
+      after?.endedAt ?? Number.MAX_SAFE_INTEGER,
+      after?.id ?? '',
       WALKS_PER_PAGE,
-      page * WALKS_PER_PAGE,
     ),
   );
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { t } from '@/i18n';
+import { momentSchema } from '../days';
 import { DIARY_MOODS } from '../diary/entry';
 import { Odometer } from './odometer';
 import { decodeRoute, encodeRoute } from './route';
@@ -10,7 +11,6 @@ const SHORTEST_PACED_M = 50;
 const POLYLINE_MAX = 50_000;
 
 const id = z.string().min(1);
-const moment = z.int().min(0).max(8.64e15);
 const seconds = z.int().min(0);
 const place = { lat: z.number().min(-90).max(90), lng: z.number().min(-180).max(180) };
 
@@ -24,8 +24,8 @@ export const walkSchema = z
   .object({
     id,
     dogId: id,
-    startedAt: moment,
-    endedAt: moment.nullable(),
+    startedAt: momentSchema,
+    endedAt: momentSchema.nullable(),
     status: z.enum(['active', 'paused', 'completed']),
     distanceM: z.number().min(0),
     durationS: seconds,
@@ -35,7 +35,7 @@ export const walkSchema = z
     mood: z.enum(DIARY_MOODS).nullable(),
     routePolyline: z.string().max(POLYLINE_MAX, { abort: true }).refine(staysOnEarth),
     /** When the clock last started. Null unless the walk is active. */
-    resumedAt: moment.nullable().default(null),
+    resumedAt: momentSchema.nullable().default(null),
   })
   .refine((walk) => (walk.status === 'completed') === (walk.endedAt !== null), { path: ['endedAt'] });
 export type Walk = z.infer<typeof walkSchema>;
@@ -47,9 +47,9 @@ export const pointSchema = z.object({
   walkId: id,
   ...place,
   accuracyM: z.number().min(0).nullable(),
-  t: moment,
+  t: momentSchema,
   /** The walk's `resumedAt` when this arrived, so it changes at each pause. */
-  stretch: moment.default(0),
+  stretch: momentSchema.default(0),
 });
 export type WalkPoint = z.infer<typeof pointSchema>;
 
@@ -61,7 +61,7 @@ export const markerSchema = z.object({
     .string()
     .trim()
     .max(MARKER_LABEL_MAX, t('common.tooLong', { max: MARKER_LABEL_MAX })),
-  createdAt: moment,
+  createdAt: momentSchema,
 });
 export type Marker = z.infer<typeof markerSchema>;
 

@@ -13,7 +13,7 @@ CREATE TABLE walks (
   routePolyline TEXT NOT NULL,
   resumedAt INTEGER
 ) STRICT;
-CREATE INDEX walks_by_dog ON walks (dogId, endedAt);
+CREATE INDEX walks_by_dog ON walks (dogId, endedAt, id);
 CREATE INDEX walks_by_end ON walks (endedAt);
 CREATE UNIQUE INDEX one_open_walk ON walks (status <> 'completed') WHERE status <> 'completed';
 
