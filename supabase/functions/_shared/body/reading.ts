@@ -1,7 +1,7 @@
 import type { Observation } from '../contracts/body.ts';
 import type { Anatomy } from '../contracts/dog.ts';
 import type { Findings, Flags, Role } from '../contracts/evidence.ts';
-import type { Situation } from '../contracts/result.ts';
+import { CLEAR_CONFIDENCE, type Situation } from '../contracts/result.ts';
 import { settleAnatomy } from './anatomy.ts';
 import { type Evidence, gatherEvidence, pull, roleOf } from './evidence.ts';
 import { raiseFlags } from './flags.ts';
@@ -74,11 +74,12 @@ export function readBody(seen: Observation | { subject: 'no_dog' }, context: Con
   const withRole = (role: Role) =>
     evidence.filter((cue) => roleOf(cue, mood) === role).sort((a, b) => force(b) - force(a));
   const supporting = withRole('supports');
+  const confidence = rateConfidence(evidence, mood, observation.impression);
   return {
     category: mood,
     obstacle: null,
-    confidence: rateConfidence(evidence, mood, observation.impression),
-    explanation: explainMood(mood, supporting, withRole('against')),
+    confidence,
+    explanation: explainMood(mood, supporting, withRole('against'), confidence >= CLEAR_CONFIDENCE),
     tip: flags.seeVet
       ? vetFirst(context)
       : chooseTip({ ...context, mood, strongest: supporting[0], giveSpace: flags.giveSpace }),

@@ -85,10 +85,10 @@ export const listWords = (words: string[]) =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
 
 /** Both lists come strongest first. */
-export function explainMood(mood: Mood, supporting: Cue[], against: Cue[]): string {
+export function explainMood(mood: Mood, supporting: Cue[], against: Cue[], clear: boolean): string {
   const name = (cues: Cue[]) => listWords(cues.slice(0, 3).map((cue) => describeCue(cue).inASentence));
   const reason = supporting.length
-    ? `This looks like ${SUGGESTS[mood]}, going by ${name(supporting)}.`
+    ? `This ${clear ? 'looks like' : 'might be'} ${SUGGESTS[mood]}, going by ${name(supporting)}.`
     : `The overall look suggests ${SUGGESTS[mood]}, but no single cue confirms it.`;
   return against.length ? `${reason} Against that: ${name(against)}.` : reason;
 }
