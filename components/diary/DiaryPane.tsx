@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import { useState } from 'react';
+import { type ComponentProps, memo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
 import { useDiary } from '@/hooks/useDiary';
@@ -25,7 +25,6 @@ type Filter = (typeof FILTERS)[number];
 
 export function DiaryPane() {
   const dog = useActiveDog();
-  const today = useToday();
   const [filter, setFilter] = useState<Filter>('all');
   const [note, setNote] = useState<DiaryEntry | 'new' | null>(null);
   const { rows: entries, loadMore } = useDiary(dog.id, filter === 'all' ? null : filter);
@@ -60,17 +59,9 @@ export function DiaryPane() {
           </Column>
         }
         ListEmptyComponent={entries ? <NoEntries filter={filter} /> : <Skeleton heights={[136, 114, 136]} />}
-        renderItem={({ item, index }) => {
-          const above = entries?.[index - 1];
-          return (
-            <Column gap="sm">
-              {(!above || dayOf(above.createdAt) !== dayOf(item.createdAt)) && (
-                <PanelHeading label={dayName(item.createdAt, today, 'EEEE d MMMM')} />
-              )}
-              <EntryCard entry={item} onEditNote={setNote} />
-            </Column>
-          );
-        }}
+        renderItem={({ item, index }) => (
+          <DayEntry entry={item} above={entries?.[index - 1]} onEditNote={setNote} />
+        )}
       />
       {note && (
         <NoteSheet dog={dog} entry={note === 'new' ? undefined : note} onClose={() => setNote(null)} />
@@ -78,6 +69,23 @@ export function DiaryPane() {
     </>
   );
 }
+
+/** An entry, under its day's heading if it is that day's first. The list redraws its rows as it scrolls. */
+const DayEntry = memo(function DayEntry({
+  above,
+  ...card
+}: ComponentProps<typeof EntryCard> & { above?: DiaryEntry }) {
+  const today = useToday();
+  const { createdAt } = card.entry;
+  return (
+    <Column gap="sm">
+      {(!above || dayOf(above.createdAt) !== dayOf(createdAt)) && (
+        <PanelHeading label={dayName(createdAt, today, 'EEEE d MMMM')} />
+      )}
+      <EntryCard {...card} />
+    </Column>
+  );
+});
 
 function NoEntries({ filter }: { filter: Filter }) {
   const walks = filter === 'walk';

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '@/constants/theme';
 import { t } from '@/i18n';
@@ -21,7 +20,7 @@ interface Props {
   onEditNote(note: DiaryRow): void;
 }
 
-export const EntryCard = memo(function EntryCard({ entry, onEditNote }: Props) {
+export function EntryCard({ entry, onEditNote }: Props) {
   const unit = useSettings((settings) => settings.distanceUnit);
   const { scan, walk } = entry;
   const mood = scan ? (isClear(scan) ? scan.result : 'unclear') : entry.mood;
@@ -53,6 +52,6 @@ export const EntryCard = memo(function EntryCard({ entry, onEditNote }: Props) {
       )}
     </PressablePanel>
   );
-});
+}
 
 const styles = StyleSheet.create({ card: { gap: 10, padding: space.md } });

@@ -4,7 +4,6 @@ import { useActiveDog } from '@/hooks/useDogs';
 import { usePhotoScan } from '@/hooks/usePhotoScan';
 import { t } from '@/i18n';
 import { sourceOf } from '@/lib/backend/source';
-import type { RawPhoto } from '@/lib/device/photos';
 import { useCapture } from '@/stores/capture';
 import { FailedScreen } from '../scans/FailedScreen';
 import { WaitingScreen } from '../scans/WaitingScreen';
@@ -20,7 +19,7 @@ export function PhotoReadingScreen() {
   return photo ? <PhotoReading photo={photo} /> : <Redirect href="/translate" />;
 }
 
-function PhotoReading({ photo }: { photo: RawPhoto }) {
+function PhotoReading({ photo }: { photo: Promise<string> }) {
   const [dog] = useState(useActiveDog());
   const [guided, setGuided] = useState(false);
   const { photoUri, analysis } = usePhotoScan(photo, dog);

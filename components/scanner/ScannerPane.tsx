@@ -9,7 +9,7 @@ import { useAllowance } from '@/hooks/useAllowance';
 import { useCamera } from '@/hooks/useCamera';
 import { t } from '@/i18n';
 import { pickPhoto, type RawPhoto } from '@/lib/device/photos';
-import { useCapture } from '@/stores/capture';
+import { handOverPhoto } from '@/stores/capture';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { ScrollArea } from '../ui/Screen';
@@ -23,7 +23,7 @@ export function ScannerPane() {
   const scan = useAction(async (getPhoto: () => Promise<RawPhoto | null>) => {
     const photo = (await allowance.admit()) && (await getPhoto());
     if (!photo) return;
-    useCapture.setState({ photo });
+    handOverPhoto(photo);
     router.push('/reading');
   });
 

@@ -6,7 +6,7 @@ import { openApp } from '@/dev/jest/app';
 import { t } from '@/i18n';
 import { importRecords } from '@/lib/backup/import';
 import { measureBark } from '@/lib/bark/measure';
-import { useCapture } from '@/stores/capture';
+import { handOverPhoto } from '@/stores/capture';
 import { useTake } from '@/stores/recording';
 import { abandonWalk, startWalk } from '@/stores/walk';
 
@@ -40,7 +40,7 @@ const VISITS = [
   ['/health-history', /^Salmon kibble/],
   ['/paywall', 'Subscribe'],
   ['/privacy', 'Kept on this phone'],
-  ['/reading', t('scans.notRead'), () => useCapture.setState({ photo: { uri: 'file:///photo.jpg' } })],
+  ['/reading', t('scans.notRead'), () => handOverPhoto({ uri: 'file:///photo.jpg' })],
   ['/scan/[id]', t('scans.compared.title')],
   ['/settings', 'Export all data'],
   ['/sign-in', 'Email'],

@@ -50,7 +50,8 @@ type Named = 'medication' | 'vaccine';
 export async function newestByName(sql: Sql, dogId: string, type: Named) {
   const entries = await sql.all<HealthEntry<Named>>(
     `SELECT e.* FROM (
-       SELECT dogId, type, name, max(at) AS at FROM health_entries WHERE dogId = ? AND type = ? GROUP BY name
+       SELECT dogId, type, name, max(at) AS at FROM health_entries
+       WHERE dogId = ? AND type = ? AND name IS NOT NULL GROUP BY name
      ) CROSS JOIN health_entries e USING (dogId, type, name, at) ORDER BY e.at DESC, e.updatedAt DESC`,
     dogId,
     type,

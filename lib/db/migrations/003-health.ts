@@ -15,7 +15,8 @@ CREATE TABLE health_entries (
   updatedAt INTEGER NOT NULL
 ) STRICT;
 CREATE INDEX health_by_dog ON health_entries (dogId, at, id);
-CREATE INDEX health_by_type ON health_entries (dogId, type, at, id);
+CREATE INDEX health_by_type ON health_entries (dogId, type, at, id, kg);
+CREATE INDEX health_by_name ON health_entries (dogId, type, name, at) WHERE name IS NOT NULL;
 
 CREATE TABLE insights (
   id TEXT PRIMARY KEY,
