@@ -2,18 +2,18 @@ import assert from 'node:assert/strict';
 import { TYPICAL_CUES } from '@shared/body/observation';
 import { figureSvg } from '../art/figure-svg';
 import { scanPhoto } from '../eval/scan';
-import { startLlama } from '../launcher/llama';
+import { startLlamaServer } from '../launcher/llama';
 import { startLocalSupabase } from '../launcher/supabase';
 import { outsideFile } from '../outside-data';
 
 /** One photo through the real function and a real llama-server. Random weights prove the protocol only. */
 export async function checkLlama() {
-  const weights = {
-    model: outsideFile('tiny-model/tiny.gguf') ?? '',
-    projector: outsideFile('tiny-model/mmproj.gguf'),
+  const modelFiles = {
+    modelPath: outsideFile('tiny-model/tiny.gguf') ?? '',
+    projectorPath: outsideFile('tiny-model/mmproj.gguf') ?? '',
   };
   const backend = await startLocalSupabase(
-    await startLlama(weights, ['--chat-template', 'chatml', '--seed', '1']),
+    await startLlamaServer(modelFiles, ['--chat-template', 'chatml', '--seed', '1']),
   );
   const { reply, error } = await scanPhoto(
     backend,

@@ -1,4 +1,4 @@
-import { chooseWeights, startLlama, stepToGetAModel } from './llama';
+import { getModelSetupHint, selectModelFiles, startLlamaServer } from './llama';
 import { onPath } from './process';
 import { configuredBackend, configuredModel } from './settings';
 import { startLocalSupabase } from './supabase';
@@ -21,14 +21,14 @@ export async function connect() {
     return {};
   }
 
-  const weights = configuredModel() ? undefined : await chooseWeights();
-  const secrets = weights ? await startLlama(weights) : {};
+  const modelFiles = configuredModel() ? undefined : await selectModelFiles();
+  const secrets = modelFiles ? await startLlamaServer(modelFiles) : {};
   try {
     const local = await startLocalSupabase(secrets);
-    const model = weights ? `${weights.model}, on llama-server` : configuredModel();
+    const model = modelFiles ? `${modelFiles.modelPath}, on llama-server` : configuredModel();
     report(
       `${local.url}, started here`,
-      model ?? `none, so the scanner offers guided readings.\n          ${stepToGetAModel()}`,
+      model ?? `none, so the scanner offers guided readings.\n          ${getModelSetupHint()}`,
     );
     return { backend: local, local };
   } catch (error) {

@@ -1,3 +1,4 @@
+import type { ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
@@ -5,74 +6,81 @@ import { createInterface } from 'node:readline/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { listen, onPath, start } from './process';
 
-const HUB_MODEL = 'ggml-org/gemma-4-E4B-it-GGUF';
+const HEALTH_POLL_INTERVAL_MS = 250;
 
-/** A repository on the hub, or a model file with its vision projector. */
-interface Weights {
-  model: string;
-  projector?: string;
+/** Local GGUF files. The launcher never downloads a model. */
+interface ModelFiles {
+  modelPath: string;
+  projectorPath: string;
 }
 
-/** From LLAMA_MODEL and LLAMA_MMPROJ, or by asking at a terminal. */
-export async function chooseWeights(): Promise<Weights | undefined> {
+/** Terminals quote the path of a file that is dragged in. */
+const stripQuotes = (input: string) => input.trim().replace(/^(['"])(.*)\1$/, '$2');
+
+/** Reads LLAMA_MODEL and LLAMA_MMPROJ, or prompts for the paths when stdin is a TTY. */
+export async function selectModelFiles(): Promise<ModelFiles | undefined> {
   if (!onPath('llama-server')) return;
-  if (process.env.LLAMA_MODEL) return { model: process.env.LLAMA_MODEL, projector: process.env.LLAMA_MMPROJ };
+  if (process.env.LLAMA_MODEL)
+    return { modelPath: process.env.LLAMA_MODEL, projectorPath: process.env.LLAMA_MMPROJ ?? '' };
   if (!process.stdin.isTTY) return;
 
   const terminal = createInterface(process.stdin, process.stdout);
-  const ask = async (question: string) =>
-    (await terminal.question(question)).trim().replace(/^(['"])(.*)\1$/, '$2');
   try {
-    console.log(`No model is set. llama-server can run an open vision model on this computer:
-  1  Download ${HUB_MODEL} from Hugging Face (several GB, once)
-  2  Use GGUF files that you already have`);
-    const choice = await ask('Choose 1 or 2, or press Enter to go without: ');
-    if (choice === '1') return { model: HUB_MODEL };
-    if (choice === '2')
-      return { model: await ask('Model file: '), projector: await ask('Projector (mmproj) file: ') };
+    console.log('No model is set. llama-server can run a vision model from GGUF files on this computer.');
+    const modelPath = stripQuotes(await terminal.question('Model file (Enter to skip): '));
+    if (!modelPath) return;
+    const projectorPath = stripQuotes(await terminal.question('Projector (mmproj) file: '));
+    return { modelPath, projectorPath };
   } finally {
     terminal.close();
   }
 }
 
-export const stepToGetAModel = () =>
+export const getModelSetupHint = () =>
   onPath('llama-server')
-    ? `To run an open one on this computer: LLAMA_MODEL=${HUB_MODEL} npm start`
-    : 'To run an open one on this computer, install llama.cpp so that llama-server is on PATH.';
+    ? 'To run one from local files: LLAMA_MODEL=model.gguf LLAMA_MMPROJ=mmproj.gguf npm start'
+    : 'To run one from local files, install llama.cpp so that llama-server is on PATH.';
 
-/** Serves the model on loopback until this process ends, and returns the function secrets for it. */
-export async function startLlama({ model, projector }: Weights, moreArgs: string[] = []) {
-  const files = model.endsWith('.gguf') || projector !== undefined;
-  if (files && !(existsSync(model) && existsSync(projector ?? ''))) {
-    throw new Error(
-      `Both files must exist: the model (${model}) and its projector (${projector ?? 'not named'}).`,
-    );
-  }
-  const probe = createServer();
-  const url = await listen(probe);
-  probe.close();
+function assertFileExists(variableName: string, filePath: string) {
+  if (!existsSync(filePath))
+    throw new Error(`${variableName} must be the path of a local GGUF file; received "${filePath}".`);
+}
 
-  const source = files ? ['-m', model, '--mmproj', projector ?? '', '--offline'] : ['-hf', model];
-  const address = ['--host', '127.0.0.1', '--port', new URL(url).port];
-  // A download's progress is worth seeing.
-  const server = start('llama-server', [...source, ...address, '--ctx-size', '16384', ...moreArgs], {}, [
-    'ignore',
-    'ignore',
-    files ? 'ignore' : 'inherit',
-  ]);
-  while (
-    !(await fetch(`${url}/health`).then(
-      ({ ok }) => ok,
-      () => false,
-    ))
-  ) {
-    if (server.exitCode !== null || server.signalCode)
-      throw new Error(`llama-server stopped. Run it alone to see why: ${server.spawnargs.join(' ')}`);
-    await sleep(250);
+async function isHealthy(serverUrl: string) {
+  try {
+    const response = await fetch(`${serverUrl}/health`);
+    return response.ok;
+  } catch {
+    return false;
   }
-  return {
-    AI_BASE_URL: `${url}/v1`,
-    AI_MODEL_SMALL: path.basename(model),
-    AI_MODEL_LARGE: path.basename(model),
-  };
+}
+
+async function waitUntilHealthy(server: ChildProcess, serverUrl: string) {
+  while (!(await isHealthy(serverUrl))) {
+    const exitStatus = server.exitCode ?? server.signalCode;
+    if (exitStatus !== null)
+      throw new Error(
+        `llama-server exited with status ${exitStatus}. Command: ${server.spawnargs.join(' ')}`,
+      );
+    await sleep(HEALTH_POLL_INTERVAL_MS);
+  }
+}
+
+/** Serves the model on loopback until this process exits, and returns the function secrets for it. */
+export async function startLlamaServer({ modelPath, projectorPath }: ModelFiles, extraArgs: string[] = []) {
+  assertFileExists('LLAMA_MODEL', modelPath);
+  assertFileExists('LLAMA_MMPROJ', projectorPath);
+
+  // Binding port 0 makes the OS allocate a free port.
+  const temporaryServer = createServer();
+  const serverUrl = await listen(temporaryServer);
+  temporaryServer.close();
+
+  const modelArgs = ['-m', modelPath, '--mmproj', projectorPath, '--ctx-size', '16384'];
+  const networkArgs = ['--offline', '--host', '127.0.0.1', '--port', new URL(serverUrl).port];
+  const server = start('llama-server', [...modelArgs, ...networkArgs, ...extraArgs], {}, 'ignore');
+  await waitUntilHealthy(server, serverUrl);
+
+  const modelName = path.basename(modelPath);
+  return { AI_BASE_URL: `${serverUrl}/v1`, AI_MODEL_SMALL: modelName, AI_MODEL_LARGE: modelName };
 }
