@@ -7,7 +7,7 @@ import type { Challenge } from '@/lib/backend/auth';
 import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 import { Column } from '../ui/Layout';
-import { Intro } from './Intro';
+import { Intro } from '../ui/Intro';
 import { StepScreen } from './StepScreen';
 
 export function CodeStep({

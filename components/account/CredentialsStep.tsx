@@ -7,7 +7,7 @@ import { Button } from '../ui/Button';
 import { TextField } from '../ui/Field';
 import { Column } from '../ui/Layout';
 import { Segmented } from '../ui/Segmented';
-import { Intro } from './Intro';
+import { Intro } from '../ui/Intro';
 import { PasswordField } from './PasswordField';
 import { StepScreen } from './StepScreen';
 

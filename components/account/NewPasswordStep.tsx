@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 import { setPassword } from '@/lib/backend/auth';
 import { newPasswordSchema } from '@/lib/backend/credentials';
 import { toast } from '@/stores/feedback';
-import { Intro } from './Intro';
+import { Intro } from '../ui/Intro';
 import { PasswordField } from './PasswordField';
 import { StepScreen } from './StepScreen';
 

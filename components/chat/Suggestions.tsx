@@ -6,11 +6,9 @@ import { useRecords } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { suggestPrompts } from '@/lib/chat/prompts';
 import type { Dog } from '@/lib/dogs/profile';
-import { TYPICAL_CUES } from '@shared/body/observation';
-import { DogFigure } from '../ui/figure/DogFigure';
-import { Column, Row } from '../ui/Layout';
+import { Intro } from '../ui/Intro';
 import { ListRow } from '../ui/ListRow';
-import { Panel, PanelHeading, RowsPanel } from '../ui/Panel';
+import { PanelHeading, RowsPanel } from '../ui/Panel';
 import { ScrollArea } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
 import { Text } from '../ui/Text';
@@ -22,17 +20,13 @@ export function Suggestions({ dog, onChoose }: { dog: Dog; onChoose(text: string
   const prompts = useRecords(['chat', 'prompts', dog.id, dog.birthDate], () => suggestPrompts(dog));
   return (
     <ScrollArea>
-      <Panel tone="teal">
-        <Row>
-          <Column grow gap="xs">
-            <Text variant="heading" role="heading" aria-level={2} numberOfLines={3}>
-              {t('chat.welcome', { name: dog.name })}
-            </Text>
-            <Text variant="supporting">{t('chat.scope')}</Text>
-          </Column>
-          <DogFigure cues={TYPICAL_CUES.curious} anatomy={dog} width={104} />
-        </Row>
-      </Panel>
+      <Intro
+        title={t('chat.welcome', { name: dog.name })}
+        message={t('chat.scope')}
+        mood="curious"
+        anatomy={dog}
+        tone="teal"
+      />
       <PanelHeading label={t('chat.suggested')} />
       {prompts ? (
         <RowsPanel>

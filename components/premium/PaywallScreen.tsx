@@ -6,7 +6,7 @@ import { usePaywall } from '@/hooks/usePaywall';
 import { usePremium } from '@/hooks/usePremium';
 import { t } from '@/i18n';
 import { useSettings } from '@/stores/settings';
-import { Intro } from '../account/Intro';
+import { Intro } from '../ui/Intro';
 import { FailureNotice } from '../shell/FailureNotice';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/Layout';

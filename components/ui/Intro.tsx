@@ -1,25 +1,27 @@
+import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { TYPICAL_CUES } from '@shared/body/observation';
 import type { Mood } from '@shared/body/vocabulary';
-import { DogFigure } from '../ui/figure/DogFigure';
-import { Column } from '../ui/Layout';
-import { Panel } from '../ui/Panel';
-import { Text } from '../ui/Text';
+import { DogFigure } from './figure/DogFigure';
+import { Column } from './Layout';
+import { Panel } from './Panel';
+import { Text } from './Text';
 
-/** In a window narrower than this, for its text size, the words need the whole panel. */
-const ROOM_FOR_FIGURE = 350;
+/** The figure is hidden when window width / fontScale is below this value. */
+const MIN_WIDTH_WITH_FIGURE = 350;
 
 interface Props {
   title: string;
   message: string;
   /** The figure's pose. Without one there is no figure. */
   mood?: Mood;
+  anatomy?: ComponentProps<typeof DogFigure>['anatomy'];
   tone?: Tone;
 }
 
-/** Opens the Paywall and each step of signing in. */
-export function Intro({ title, message, mood, tone }: Props) {
+/** A screen's header panel: title, message and optional dog figure. */
+export function Intro({ title, message, mood, anatomy, tone }: Props) {
   const { width, fontScale } = useWindowDimensions();
   return (
     <Panel tone={tone} style={styles.panel}>
@@ -29,7 +31,9 @@ export function Intro({ title, message, mood, tone }: Props) {
         </Text>
         <Text variant="supporting">{message}</Text>
       </Column>
-      {mood && width / fontScale >= ROOM_FOR_FIGURE && <DogFigure cues={TYPICAL_CUES[mood]} width={112} />}
+      {mood && width / fontScale >= MIN_WIDTH_WITH_FIGURE && (
+        <DogFigure cues={TYPICAL_CUES[mood]} anatomy={anatomy} width={112} />
+      )}
     </Panel>
   );
 }
