@@ -84,7 +84,7 @@ test(
     await expect(app.button(/^500 ml Water/)).toBeVisible();
     await app.open('Diary');
     await app.press(/^Walk.*Happy.*km in 10 min/);
-    await expect(app.text('Pond').first()).toBeVisible();
+    await expect(app.text('1. Pond').first()).toBeVisible();
     const walkAddress = page.url();
     await app.press('Back');
     await app.open('Home');

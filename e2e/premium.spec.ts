@@ -87,6 +87,7 @@ test('Premium holds on day 6 out of reach, is gone on day 8, and then follows th
   await app.press('Upgrade to Premium');
   await expect(app.text('You have Premium')).toBeVisible();
   await app.press('Continue');
+  await expect(page).toHaveURL(/settings/);
 
   await account.payUntil('yesterday');
   await page.reload();

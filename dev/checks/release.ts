@@ -12,29 +12,32 @@ const SECRET_SHAPES =
   /sb_secret_[\w-]{20}|eyJ[\w-]{10,}\.eyJ[\w-]{10,}\.|\bsk-[\w-]{20}|BEGIN [A-Z ]*PRIVATE KEY/;
 const FAKE_STORE = 'fake_store_record';
 
-const bundlesIn = (folder: string) => globSync(`${folder}/_expo/static/js/*/*.{js,hbc}`);
-const holds = (folder: string, text: string) =>
-  bundlesIn(folder).some((file) => readFileSync(file).includes(text));
+const listBundles = (outputDirectory: string) => globSync(`${outputDirectory}/_expo/static/js/*/*.{js,hbc}`);
+const bundlesContain = (outputDirectory: string, text: string) =>
+  listBundles(outputDirectory).some((file) => readFileSync(file).includes(text));
 
-const mapsIn = (folder: string) => globSync(`${folder}/_expo/static/js/*/*.map`);
-const devSourcesIn = (folder: string) =>
-  mapsIn(folder).flatMap((file) => readFileSync(file, 'utf8').match(/"\/dev\/[^"]+\.\w+"/g) ?? []);
+const listSourceMaps = (outputDirectory: string) => globSync(`${outputDirectory}/_expo/static/js/*/*.map`);
+const listDevSources = (outputDirectory: string) =>
+  listSourceMaps(outputDirectory).flatMap(
+    (file) => readFileSync(file, 'utf8').match(/"\/dev\/[^"]+\.\w+"/g) ?? [],
+  );
 
-/** Bytecode runs its strings together, so the phones' own sources are read from their maps. */
-function readableCodeIn(folder: string): string[] {
-  const ownSources = mapsIn(folder).flatMap((file) => {
+/** Hermes concatenates its string table, so native sources are read from the source maps instead. */
+function readBundledSources(outputDirectory: string): string[] {
+  const nativeMaps = listSourceMaps(outputDirectory).filter((file) => file.endsWith('.hbc.map'));
+  const nativeSources = nativeMaps.flatMap((file) => {
     const map: Record<'sources' | 'sourcesContent', string[]> = JSON.parse(readFileSync(file, 'utf8'));
     return map.sourcesContent.filter((_, index) => !map.sources[index]?.includes('node_modules'));
   });
-  const scripts = bundlesIn(folder).filter((file) => file.endsWith('.js'));
-  return [...ownSources, ...scripts.map((file) => readFileSync(file, 'utf8'))];
+  const webBundles = listBundles(outputDirectory).filter((file) => file.endsWith('.js'));
+  return [...nativeSources, ...webBundles.map((file) => readFileSync(file, 'utf8'))];
 }
 
 function assertNothingPrivateIn(release: string) {
   for (const text of [FAKE_STORE, TEST_LOGIN.email, TEST_LOGIN.password, PLANTED_SECRET])
-    assert(!holds(release, text), `A release bundle holds "${text}".`);
+    assert(!bundlesContain(release, text), `A release bundle holds "${text}".`);
   assert(
-    !readableCodeIn(release).some((code) => SECRET_SHAPES.test(code)),
+    !readBundledSources(release).some((code) => SECRET_SHAPES.test(code)),
     'A release bundle holds a key or a token.',
   );
   // `supabase db diff` would copy it from a local database.
@@ -51,15 +54,20 @@ export async function checkRelease() {
     '--source-maps',
   ]);
   assert(
-    devSourcesIn(demo).length > 0 && holds(demo, DEMO_BACKEND.key) && holds(demo, FAKE_STORE),
+    listDevSources(demo).length > 0 &&
+      bundlesContain(demo, DEMO_BACKEND.key) &&
+      bundlesContain(demo, FAKE_STORE),
     'The demo build lacks what this check looks for.',
   );
 
   for (const name of SERVER_SECRETS) process.env[name] = PLANTED_SECRET;
   const release = await exportApp('release', {}, ['--source-maps']);
   assertNothingPrivateIn(release);
-  assert.deepEqual(devSourcesIn(release), [], 'A release bundle holds files from dev/.');
-  assert(!holds(release, DEMO_BACKEND.key), 'A release bundle holds the settings of the build before it.');
+  assert.deepEqual(listDevSources(release), [], 'A release bundle holds files from dev/.');
+  assert(
+    !bundlesContain(release, DEMO_BACKEND.key),
+    'A release bundle holds the settings of the build before it.',
+  );
 
   for (const platform of ['ios', 'android']) {
     const [bytecode] = globSync(`${release}/_expo/static/js/${platform}/*.hbc`);

@@ -10,7 +10,9 @@ const reportFontScale = (page, fontScale) =>
       for (let hook = memoizedState; hook; hook = hook.next)
         if (hook.memoizedState?.fontScale) hook.queue.dispatch({ ...hook.memoizedState, fontScale: scale });
     }
-    for (const _ of [1, 2]) await new Promise(requestAnimationFrame);
+    // Wait two frames: one for React to commit, one for onLayout handlers.
+    await new Promise(requestAnimationFrame);
+    await new Promise(requestAnimationFrame);
   }, fontScale);
 
 /** Doubles all text as a phone's setting would, honouring each text's own cap, while `work` runs. */
