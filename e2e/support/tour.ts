@@ -4,6 +4,7 @@ import { expect, test } from './test';
 
 export const LONG_NAME = 'Sir Bartholomew Wigglesworth of Pembroke';
 
+const LAYOUT_DELAY_MS = 200;
 const SIZES = {
   small: { width: 320, height: 568 },
   tablet: { width: 820, height: 1180 },
@@ -12,15 +13,16 @@ const SIZES = {
 /** A catalogue key, a placeholder or a missing value that reached the screen. */
 const RAW_TEXT = /\b[a-z]+\.[a-z]+[A-Z.]\w+|\{\{|\bundefined\b|\bNaN\b|\[object/;
 
-async function picture(page, name) {
+async function captureScreenshots(page, name) {
   for (const [size, viewport] of Object.entries(SIZES)) {
     await page.setViewportSize(viewport);
-    await page.waitForTimeout(200);
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     await page.screenshot({ path: `${process.env.SCREENSHOTS}/${size}/${name}.png` });
   }
-  await withLargeText(page, () =>
-    page.screenshot({ path: `${process.env.SCREENSHOTS}/large-text/${name}.png` }),
-  );
+  await withLargeText(page, async () => {
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
+    await page.screenshot({ path: `${process.env.SCREENSHOTS}/large-text/${name}.png` });
+  });
 }
 
 async function inspect(page, name) {
@@ -46,7 +48,7 @@ async function inspect(page, name) {
 export function tour(feature, walk) {
   test(`tour: ${feature}`, { tag: '@a11y' }, async ({ app, model, page, context }) => {
     test.slow();
-    const stop = (state) => (process.env.SCREENSHOTS ? picture : inspect)(page, `${feature}-${state}`);
+    const stop = (state) => (process.env.SCREENSHOTS ? captureScreenshots : inspect)(page, `${feature}-${state}`);
     await walk({ app, model, page, context, stop });
   });
 }
