@@ -48,7 +48,8 @@ async function inspect(page, name) {
 export function tour(feature, walk) {
   test(`tour: ${feature}`, { tag: '@a11y' }, async ({ app, model, page, context }) => {
     test.slow();
-    const stop = (state) => (process.env.SCREENSHOTS ? captureScreenshots : inspect)(page, `${feature}-${state}`);
+    const stop = (state) =>
+      (process.env.SCREENSHOTS ? captureScreenshots : inspect)(page, `${feature}-${state}`);
     await walk({ app, model, page, context, stop });
   });
 }
