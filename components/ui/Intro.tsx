@@ -1,8 +1,8 @@
-import type { ComponentProps } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Tone } from '@/constants/theme';
 import { TYPICAL_CUES } from '@shared/body/observation';
 import type { Mood } from '@shared/body/vocabulary';
+import type { Anatomy } from '@shared/contracts/dog';
 import { DogFigure } from './figure/DogFigure';
 import { Column } from './Layout';
 import { Panel } from './Panel';
@@ -16,7 +16,7 @@ interface Props {
   message: string;
   /** The figure's pose. Without one there is no figure. */
   mood?: Mood;
-  anatomy?: ComponentProps<typeof DogFigure>['anatomy'];
+  anatomy?: Anatomy;
   tone?: Tone;
 }
 

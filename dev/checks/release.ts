@@ -8,7 +8,7 @@ const DEMO_BACKEND = { url: 'http://127.0.0.1:1', key: 'key-of-the-demo-build' }
 const SERVER_SECRETS = ['AI_API_KEY', 'SUPABASE_SECRET_KEY', 'SUPABASE_SERVICE_ROLE_KEY', 'SMTP_PASSWORD'];
 const PLANTED_SECRET = 'secret-of-the-release-check';
 /** A Supabase secret key, a signed token, a model vendor's key or a private key. */
-const SECRET_SHAPES =
+const SECRET_PATTERN =
   /sb_secret_[\w-]{20}|eyJ[\w-]{10,}\.eyJ[\w-]{10,}\.|\bsk-[\w-]{20}|BEGIN [A-Z ]*PRIVATE KEY/;
 const FAKE_STORE = 'fake_store_record';
 
@@ -35,14 +35,14 @@ function readBundledSources(outputDirectory: string): string[] {
 
 function assertNothingPrivateIn(release: string) {
   for (const text of [FAKE_STORE, TEST_LOGIN.email, TEST_LOGIN.password, PLANTED_SECRET])
-    assert(!bundlesContain(release, text), `A release bundle holds "${text}".`);
+    assert(!bundlesContain(release, text), `A bundle in ${release} contains "${text}".`);
   assert(
-    !readBundledSources(release).some((code) => SECRET_SHAPES.test(code)),
-    'A release bundle holds a key or a token.',
+    !readBundledSources(release).some((code) => SECRET_PATTERN.test(code)),
+    `A source in ${release} matches ${SECRET_PATTERN}.`,
   );
   // `supabase db diff` would copy it from a local database.
   for (const file of globSync('supabase/{migrations/*,*}.sql'))
-    assert(!readFileSync(file).includes(FAKE_STORE), `${file} holds the fake store.`);
+    assert(!readFileSync(file).includes(FAKE_STORE), `${file} contains "${FAKE_STORE}".`);
 }
 
 /** Exports all three platforms straight after a demo build, with Metro's cache still warm from it. */
@@ -57,16 +57,16 @@ export async function checkRelease() {
     listDevSources(demo).length > 0 &&
       bundlesContain(demo, DEMO_BACKEND.key) &&
       bundlesContain(demo, FAKE_STORE),
-    'The demo build lacks what this check looks for.',
+    `Expected ${demo} to contain dev/ sources, "${DEMO_BACKEND.key}" and "${FAKE_STORE}".`,
   );
 
   for (const name of SERVER_SECRETS) process.env[name] = PLANTED_SECRET;
   const release = await exportApp('release', {}, ['--source-maps']);
   assertNothingPrivateIn(release);
-  assert.deepEqual(listDevSources(release), [], 'A release bundle holds files from dev/.');
+  assert.deepEqual(listDevSources(release), [], `A bundle in ${release} contains dev/ sources.`);
   assert(
     !bundlesContain(release, DEMO_BACKEND.key),
-    'A release bundle holds the settings of the build before it.',
+    `A bundle in ${release} contains the demo key "${DEMO_BACKEND.key}".`,
   );
 
   for (const platform of ['ios', 'android']) {
